@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { TintedView } from '@/components/ui/tinted-view';
+import { COUNT_APPEARANCE } from '@/constants/count-appearance';
+import { useAvailableCountKinds, useStationState } from '@/hooks/use-stations';
+import { getCount, type CountKind, type StationCounts } from '@/lib/stations/station';
+
+const TILE_CLASSES = 'min-h-11 min-w-10 items-center justify-center rounded-tile px-1 pt-0.5';
+
+/** The compact counts at the end of a row. They turn grey when the data is stale. */
+export function CountTiles({ counts }: { counts: StationCounts }): ReactNode {
+  const kinds = useAvailableCountKinds();
+  const isStale = useStationState((state) => state.isStale);
+
+  return (
+    <View className="flex-row gap-1">
+      {kinds.map((kind) => (
+        <CountTile key={kind} kind={kind} count={getCount(counts, kind)} isStale={isStale} />
+      ))}
+    </View>
+  );
+}
+
+interface CountTileProps {
+  kind: CountKind;
+  count: number;
+  isStale: boolean;
+}
+
+function CountTile({ kind, count, isStale }: CountTileProps): ReactNode {
+  const color = isStale || count === 0 ? 'stale' : COUNT_APPEARANCE[kind].color;
+  const content = (
+    <>
+      <Icon name={COUNT_APPEARANCE[kind].icon} size={15} color={color} />
+      <Text
+        color={color}
+        className={count === 0 ? 'font-normal' : 'font-bold'}
+        style={{ fontVariant: ['tabular-nums'] }}
+      >
+        {count}
+      </Text>
+    </>
+  );
+
+  if (count === 0) return <View className={TILE_CLASSES}>{content}</View>;
+  return (
+    <TintedView color={color} className={TILE_CLASSES}>
+      {content}
+    </TintedView>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { FLOATING_SHADOW, type ColorName } from '@/constants/theme';
+import { useLocalizer } from '@/hooks/use-localizer';
+import { Button } from './button';
+import type { IconName } from './icon';
+import { IconButton } from './icon-button';
+import { IconTile } from './icon-tile';
+import { Text } from './text';
+
+interface BannerProps {
+  icon: IconName;
+  color: ColorName;
+  title: string;
+  message?: string;
+  action?: { label: string; spokenLabel?: string; onPress: () => void; isBusy?: boolean };
+  onDismiss?: () => void;
+  /** False on screens other than Map. */
+  isFloating?: boolean;
+}
+
+/** An ongoing condition with at most one action, such as being offline. */
+export function Banner({
+  icon,
+  color,
+  title,
+  message,
+  action,
+  onDismiss,
+  isFloating = true,
+}: BannerProps): ReactNode {
+  const { t } = useLocalizer();
+
+  return (
+    <View
+      role="status"
+      className="flex-row items-center gap-2.5 rounded-control border border-separator bg-surface py-1.5 pl-3 pr-1.5"
+      style={isFloating && FLOATING_SHADOW}
+    >
+      <IconTile name={icon} color={color} />
+      <View className="min-h-12 flex-1 flex-row flex-wrap content-center items-center gap-x-2 gap-y-1">
+        <View className="grow basis-[7.5rem] py-0.5">
+          <Text className="font-semibold">{title}</Text>
+          {!!message && (
+            <Text variant="secondary" color="textMuted">
+              {message}
+            </Text>
+          )}
+        </View>
+        {action && <Button variant="compact" className="shrink" {...action} />}
+      </View>
+      {onDismiss && (
+        <View className="-ml-2.5">
+          <IconButton
+            icon="close"
+            variant="plain"
+            color="textMuted"
+            label={t('common.close')}
+            onPress={onDismiss}
+          />
+        </View>
+      )}
+    </View>
+  );
+}

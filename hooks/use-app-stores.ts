@@ -1,0 +1,10 @@
+import { createContext, use } from 'react';
+import type { AppStores } from '@/lib/create-app-stores';
+
+export const AppStoresContext = createContext<AppStores | null>(null);
+
+export function useAppStores(): AppStores {
+  const stores = use(AppStoresContext);
+  if (!stores) throw new Error('useAppStores requires an AppProviders ancestor');
+  return stores;
+}

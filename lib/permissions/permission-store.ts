@@ -1,0 +1,91 @@
+import * as v from 'valibot';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { DeviceStore } from '@/lib/device/device-store';
+import type { DiagnosticsRecorder } from '@/lib/diagnostics/diagnostic-event';
+import type { LocationPermissions, PermissionStatus } from '@/lib/position/location-provider';
+import type { Services } from '@/lib/services';
+import { createListParser, type RecordDefinition } from '@/lib/storage/record-definition';
+import type { RecordStorage } from '@/lib/storage/record-storage';
+
+const PERMISSION_KINDS = ['foreground', 'background', 'notifications'] as const;
+export type PermissionKind = (typeof PERMISSION_KINDS)[number];
+
+export interface PermissionState extends LocationPermissions {
+  notifications: PermissionStatus;
+  /** False until the first read completes. */
+  isLoaded: boolean;
+}
+
+export interface PermissionStore extends StoreApi<PermissionState> {
+  /** Reads every permission without prompting. Never rejects. */
+  refresh(): Promise<PermissionState>;
+  /** Shows the system prompt for `kind`, then reads every permission. Never rejects. */
+  request(kind: PermissionKind): Promise<PermissionState>;
+}
+
+const REQUESTED_PERMISSIONS_RECORD: RecordDefinition<PermissionKind[]> = {
+  key: 'requested-permissions',
+  version: 1,
+  defaultValue: [],
+  parseData: createListParser(v.picklist(PERMISSION_KINDS)),
+};
+
+interface Dependencies {
+  services: Pick<Services, 'location' | 'notifier'>;
+  records: RecordStorage;
+  device: DeviceStore;
+  diagnostics: DiagnosticsRecorder;
+}
+
+export function createPermissionStore({
+  services: { location, notifier },
+  records,
+  device,
+  diagnostics,
+}: Dependencies): PermissionStore {
+  const requestedKinds = records.openRecord(REQUESTED_PERMISSIONS_RECORD);
+  const store = createStore<PermissionState>(() => ({
+    foreground: 'undetermined',
+    background: 'undetermined',
+    notifications: 'undetermined',
+    isPrecise: true,
+    areServicesEnabled: true,
+    isLoaded: false,
+  }));
+
+  async function refresh(): Promise<PermissionState> {
+    try {
+      const [permissions, notifications] = await Promise.all([
+        location.getPermissions(),
+        notifier.getPermission(),
+        requestedKinds.load(),
+      ]);
+      // iOS prompts for "Always" once, and reports that refusal as undetermined after a relaunch.
+      const isBackgroundRefused =
+        permissions.foreground === 'granted' &&
+        permissions.background === 'undetermined' &&
+        requestedKinds.getState().value.includes('background');
+      const background = isBackgroundRefused ? 'denied' : permissions.background;
+      store.setState({ ...permissions, background, notifications, isLoaded: true });
+    } catch (error) {
+      diagnostics.recordError('permissions', error);
+    }
+    return store.getState();
+  }
+
+  async function request(kind: PermissionKind): Promise<PermissionState> {
+    try {
+      if (kind === 'foreground') await location.requestForegroundPermission();
+      if (kind === 'background') await location.requestBackgroundPermission();
+      if (kind === 'notifications') await notifier.requestPermission();
+      await requestedKinds.update((kinds) => (kinds.includes(kind) ? kinds : [...kinds, kind]));
+    } catch (error) {
+      diagnostics.recordError('permissions', error);
+    }
+    return refresh();
+  }
+
+  device.subscribeToActivation(refresh);
+  void refresh();
+  return { ...store, refresh, request };
+}
