@@ -25,3 +25,4 @@ export const TINT_OPACITY = 0.11;
 
 /** Elements that float over the map are the only ones with a shadow. */
 export const FLOATING_SHADOW = { boxShadow: '0 2px 10px rgba(8, 20, 15, 0.16)' } as const;
+export const MARKER_SHADOW = { boxShadow: '0 1px 3px rgba(8, 20, 15, 0.3)' } as const;
