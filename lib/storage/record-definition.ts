@@ -25,17 +25,24 @@ export function createValueParser<T>(
   };
 }
 
-/** Returns a parser for an array in which an invalid entry drops only itself. */
+/**
+ * Returns a parser for an array in which an invalid entry drops only itself. With `getKey`, an
+ * entry that repeats the key of an earlier one is invalid.
+ */
 export function createListParser<T>(
   entrySchema: v.GenericSchema<unknown, T>,
+  getKey?: (entry: T) => string,
 ): RecordDefinition<T[]>['parseData'] {
   return (data) => {
     if (!Array.isArray(data)) return null;
-    const entries = data.flatMap((entry) => {
+    const entriesByKey = new Map<string | number, T>();
+    data.forEach((entry, index) => {
       const result = v.safeParse(entrySchema, entry);
-      return result.success ? [result.output] : [];
+      if (!result.success) return;
+      const key = getKey?.(result.output) ?? index;
+      if (!entriesByKey.has(key)) entriesByKey.set(key, result.output);
     });
-    return { value: entries, isComplete: entries.length === data.length };
+    return { value: [...entriesByKey.values()], isComplete: entriesByKey.size === data.length };
   };
 }
 

@@ -1,0 +1,49 @@
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/ui/button';
+import { useFavoriteRemoval } from '@/hooks/use-favorite-removal';
+import { useLocalizer } from '@/hooks/use-localizer';
+import { useSavedAddressAt } from '@/hooks/use-saved-addresses';
+import type { GeoPoint } from '@/lib/geo/geo-point';
+import type { Address } from '@/lib/geocoding/address-lookup';
+import { AddressLabelSheet } from './address-label-sheet';
+
+interface SavedAddressButtonsProps {
+  point: GeoPoint;
+  address: Address | null;
+}
+
+/** Children for a `ButtonRow`: Save address, or Edit and Remove once `point` is saved. */
+export function SavedAddressButtons({ point, address }: SavedAddressButtonsProps): ReactNode {
+  const { t } = useLocalizer();
+  const savedAddress = useSavedAddressAt(point);
+  const { removeAddress } = useFavoriteRemoval();
+  const [isLabelSheetOpen, setIsLabelSheetOpen] = useState(false);
+
+  return (
+    <>
+      <Button
+        variant="secondary"
+        className="shrink grow"
+        icon={savedAddress ? 'edit' : 'bookmark-border'}
+        label={savedAddress ? t('favorites.edit') : t('favorites.address.save')}
+        onPress={() => setIsLabelSheetOpen(true)}
+      />
+      {savedAddress && (
+        <Button
+          variant="secondary"
+          className="shrink grow"
+          icon="delete-outline"
+          label={t('favorites.remove')}
+          onPress={() => removeAddress(savedAddress)}
+        />
+      )}
+      {isLabelSheetOpen && (
+        <AddressLabelSheet
+          point={point}
+          address={address}
+          onClose={() => setIsLabelSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import type { DeviceStore } from '@/lib/device/device-store';
+import type { AddressLookup } from '@/lib/geocoding/address-lookup';
+import type { Services, Unsubscribe } from '@/lib/services';
+import { MINUTE_MS } from '@/lib/time';
+import type { OrderedEntry, OrderedList } from './ordered-list';
+
+/** Apple's geocoder rate-limits an app that sends more than about one request a minute. */
+const RETRY_INTERVAL_MS = MINUTE_MS;
+
+export interface AddressBackfillDependencies {
+  services: Pick<Services, 'clock'>;
+  device: DeviceStore;
+  addressLookup: AddressLookup;
+}
+
+type AddressEntry = OrderedEntry & { id: string; formatted: string };
+
+/**
+ * Reverse geocodes the entries of `list` whose `formatted` is empty, one request at a time. It
+ * runs in the foreground only, because Android's geocoder rejects in the background.
+ */
+export function startAddressBackfill(
+  { services, device, addressLookup }: AddressBackfillDependencies,
+  list: Pick<OrderedList<AddressEntry>, 'getState' | 'subscribe' | 'updateEntry'>,
+): void {
+  /** Entries that were requested since the last retry, and those that have no address. */
+  const requestedIds = new Set<string>();
+  const failedIds = new Set<string>();
+  let isRequesting = false;
+  let cancelRetryTimer: Unsubscribe | undefined;
+
+  async function fillNextAddress(): Promise<void> {
+    const { isActive, isConnected } = device.getState();
+    if (isRequesting || !isActive || !isConnected) return;
+    const entry = list
+      .getState()
+      .entries.find(({ id, formatted }) => formatted === '' && !requestedIds.has(id));
+    if (!entry) return;
+
+    isRequesting = true;
+    requestedIds.add(entry.id);
+    try {
+      const address = await addressLookup.findAddress(entry);
+      if (address) list.updateEntry(entry.id, { formatted: address.title });
+    } catch {
+      failedIds.add(entry.id);
+      cancelRetryTimer?.();
+      cancelRetryTimer = services.clock.startTimer(RETRY_INTERVAL_MS, retryFailedRequests);
+    }
+    isRequesting = false;
+    await fillNextAddress();
+  }
+
+  function retryFailedRequests(): void {
+    for (const id of failedIds) requestedIds.delete(id);
+    failedIds.clear();
+    void fillNextAddress();
+  }
+
+  list.subscribe(() => void fillNextAddress());
+  device.subscribe(retryFailedRequests);
+}
