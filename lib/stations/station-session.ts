@@ -1,0 +1,120 @@
+import type { Network } from '@/constants/networks';
+import type { DiagnosticsRecorder } from '@/lib/diagnostics/diagnostic-event';
+import { createFeedClient, type FeedClient, type FeedMetadata } from '@/lib/gbfs/feed-client';
+import { FeedError } from '@/lib/gbfs/feed-error';
+import type { Services } from '@/lib/services';
+import { MINUTE_MS } from '@/lib/time';
+import { NO_BIKE_TYPES_SEEN, updateBikeTypesSeenAt } from './bike-types';
+import { createStationCache } from './station-cache';
+import { METADATA_RECORD, SNAPSHOT_RECORD, type CachedSnapshot } from './station-cache-records';
+
+/** Request timeouts end a refresh sooner, unless the process was suspended during it. */
+const MAX_REFRESH_DURATION_MS = MINUTE_MS;
+
+interface StationSessionOptions {
+  services: Pick<Services, 'clock' | 'storage' | 'feedTransport'>;
+  diagnostics: DiagnosticsRecorder;
+  network: Network;
+  onCacheRead(snapshot: CachedSnapshot): void;
+  onRefreshStart(): void;
+  /** `snapshot` is null when the refresh failed. */
+  onRefreshEnd(snapshot: CachedSnapshot | null): void;
+}
+
+/** The cache and the feed of one network, for as long as it is the selected one. */
+export interface StationSession {
+  network: Network;
+  cacheRead: Promise<void>;
+  refresh(isStatusOnly: boolean): Promise<boolean>;
+  /** No callback runs and nothing is stored after this call. */
+  close(): void;
+}
+
+export function openStationSession(options: StationSessionOptions): StationSession {
+  const { services, diagnostics, network } = options;
+  const networkId = network.id;
+  const cache = createStationCache(services.storage, diagnostics);
+  let isClosed = false;
+  let bikeTypesSeenAt = NO_BIKE_TYPES_SEEN;
+  let storedMetadata: FeedMetadata = {};
+  let clientOpening: Promise<FeedClient> | undefined;
+  let pendingRefresh: { startedAt: number; result: Promise<boolean> } | null = null;
+  let refreshCount = 0;
+
+  function recordFailure(error: unknown): void {
+    if (isClosed || !(error instanceof FeedError)) return;
+    diagnostics.recordEvent({ type: 'refreshFailed', file: error.file, reason: error.reason });
+  }
+
+  async function readSnapshot(): Promise<void> {
+    const snapshot = await cache.read(SNAPSHOT_RECORD, networkId);
+    if (!snapshot || isClosed) return;
+    bikeTypesSeenAt = snapshot.bikeTypesSeenAt;
+    options.onCacheRead(snapshot);
+  }
+
+  const cacheRead = readSnapshot();
+
+  /** Metadata is read after the snapshot, so that it does not delay the first markers. */
+  async function openClient(): Promise<FeedClient> {
+    await cacheRead;
+    storedMetadata = (await cache.read(METADATA_RECORD, networkId))?.metadata ?? storedMetadata;
+    return createFeedClient({
+      services,
+      discoveryUrl: network.discoveryUrl,
+      metadata: storedMetadata,
+      onRecoveredError: recordFailure,
+    });
+  }
+
+  async function fetchSnapshot(
+    client: FeedClient,
+    isStatusOnly: boolean,
+  ): Promise<CachedSnapshot | null> {
+    try {
+      const { stations, updatedAt } = await client.fetchSnapshot(isStatusOnly);
+      bikeTypesSeenAt = updateBikeTypesSeenAt(bikeTypesSeenAt, stations, services.clock.getNow());
+      return { networkId, stations, updatedAt, bikeTypesSeenAt };
+    } catch (error) {
+      recordFailure(error);
+      return null;
+    }
+  }
+
+  async function writeMetadata(metadata: FeedMetadata): Promise<void> {
+    if (metadata === storedMetadata) return;
+    if (await cache.write(METADATA_RECORD, { networkId, metadata })) storedMetadata = metadata;
+  }
+
+  async function runRefresh(isStatusOnly: boolean): Promise<boolean> {
+    const refreshNumber = ++refreshCount;
+    const client = await (clientOpening ??= openClient());
+    const snapshot = isClosed ? null : await fetchSnapshot(client, isStatusOnly);
+    if (isClosed || refreshNumber !== refreshCount) return false;
+    pendingRefresh = null;
+    options.onRefreshEnd(snapshot);
+    // A headless process may be ended as soon as its caller resolves, so the writes are awaited.
+    await Promise.all([
+      snapshot && cache.write(SNAPSHOT_RECORD, snapshot),
+      writeMetadata(client.getMetadata()),
+    ]);
+    return snapshot !== null;
+  }
+
+  function refresh(isStatusOnly: boolean): Promise<boolean> {
+    const now = services.clock.getNow();
+    if (pendingRefresh && Math.abs(now - pendingRefresh.startedAt) < MAX_REFRESH_DURATION_MS) {
+      return pendingRefresh.result;
+    }
+    const result = runRefresh(isStatusOnly);
+    pendingRefresh = { startedAt: now, result };
+    options.onRefreshStart();
+    return result;
+  }
+
+  function close(): void {
+    isClosed = true;
+  }
+
+  return { network, cacheRead, refresh, close };
+}

@@ -1,0 +1,73 @@
+import { parseArgs } from 'node:util';
+import { axiosFeedTransport } from '@/lib/gbfs/axios-feed-transport';
+import { createFeedClient, type FeedSnapshot } from '@/lib/gbfs/feed-client';
+import type { Clock } from '@/lib/services';
+import { getDataAge } from '@/lib/stations/data-age';
+import { getClosure, getCount, type CountKind } from '@/lib/stations/station';
+
+const USAGE = 'Usage: npm run feed:check -- <discovery URL> [--json]';
+const SAMPLE_COUNT = 3;
+
+const clock: Clock = {
+  getNow: Date.now,
+  startTimer(delayMs, callback) {
+    const timer = setTimeout(callback, delayMs);
+    return () => clearTimeout(timer);
+  },
+};
+
+function describeError(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}
+
+function getMedian(values: number[]): number {
+  return values.sort((a, b) => a - b)[values.length >> 1]!;
+}
+
+function formatSummary({ stations, updatedAt }: FeedSnapshot): string {
+  const sumCounts = (kind: CountKind): number =>
+    stations.reduce((sum, station) => sum + getCount(station, kind), 0);
+  const closedCount = stations.filter((station) => getClosure(station) !== null).length;
+  const center = (['lat', 'lon'] as const).map((axis) =>
+    getMedian(stations.map((station) => station[axis])).toFixed(4),
+  );
+  const { ageMinutes, isStale } = getDataAge(updatedAt, clock.getNow());
+  const samples = stations
+    .slice(0, SAMPLE_COUNT)
+    .map(({ publicCode, name }) => `${name} (${publicCode ?? 'no public code'})`);
+
+  return [
+    ['Stations', `${stations.length} (${closedCount} fully or partly closed)`],
+    ['Mechanical bikes', sumCounts('mechanical')],
+    ['E-bikes', sumCounts('ebikes')],
+    ['Free docks', sumCounts('docks')],
+    ['Data age', `${ageMinutes} min${isStale ? ' (stale)' : ''}`],
+    ['Median position', center.join(', ')],
+    ['Examples', samples.join('; ')],
+  ]
+    .map(([label, value]) => `${String(label).padEnd(18)}${value}`)
+    .join('\n');
+}
+
+async function checkFeed(): Promise<void> {
+  const { positionals, values } = parseArgs({
+    allowPositionals: true,
+    options: { json: { type: 'boolean' } },
+  });
+  const [discoveryUrl] = positionals;
+  if (discoveryUrl === undefined || positionals.length > 1) throw new Error(USAGE);
+
+  const client = createFeedClient({
+    services: { feedTransport: axiosFeedTransport, clock },
+    discoveryUrl,
+    metadata: {},
+    onRecoveredError: (error) => console.error(`Warning: ${describeError(error)}`),
+  });
+  const snapshot = await client.fetchSnapshot(false);
+  console.log(values.json ? JSON.stringify(snapshot.stations) : formatSummary(snapshot));
+}
+
+checkFeed().catch((error: unknown) => {
+  console.error(describeError(error));
+  process.exitCode = 1;
+});
