@@ -8,7 +8,7 @@ import type {
   MapViewProps,
 } from 'react-native-maps';
 
-export type MapViewHandle = Pick<MapView, 'animateCamera' | 'getCamera' | 'getMapBoundaries'>;
+export type MapViewHandle = Pick<MapView, 'animateCamera' | 'getCamera' | 'setCamera'>;
 export type MarkerHandle = Pick<MapMarker, 'redraw'>;
 
 /** The part of react-native-maps that the app uses. Each entry point hands in one implementation. */

@@ -32,6 +32,8 @@ export interface LocationProvider {
   getPermissions(): Promise<LocationPermissions>;
   requestForegroundPermission(): Promise<void>;
   requestBackgroundPermission(): Promise<void>;
+  /** Shows Android's dialog that turns location services on. Does nothing on iOS. */
+  requestLocationServices(): Promise<void>;
   /** The four methods below reject without foreground permission. */
   getLastKnownPosition(): Promise<Position | null>;
   /** Requests one fix. May stay pending indoors, so callers apply a timeout. */

@@ -1,0 +1,48 @@
+import { useCallback, useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
+import { getLocationAccess, type LocationAccess } from '@/lib/position/location-access';
+import type { LocationHint } from '@/lib/position/location-hints';
+import type { PositionStore } from '@/lib/position/position-store';
+import { isOutsideServiceArea } from '@/lib/position/service-area';
+import type { Unsubscribe } from '@/lib/services';
+import { useAppStores } from './use-app-stores';
+
+/** Returns a stable function that subscribes to both the position and the heading. */
+export function useRiderSubscription(): (listener: () => void) => Unsubscribe {
+  const { position } = useAppStores();
+  return useCallback(
+    (listener) => {
+      const subscriptions = [position.subscribe(listener), position.heading.subscribe(listener)];
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    },
+    [position],
+  );
+}
+
+/** Selects a primitive from the position and the heading, and re-renders only when it changes. */
+export function useRiderState<T>(selector: (position: PositionStore) => T): T {
+  const { position } = useAppStores();
+  return useSyncExternalStore(useRiderSubscription(), () => selector(position));
+}
+
+export function useLocationAccess(): LocationAccess {
+  return useStore(useAppStores().permissions, getLocationAccess);
+}
+
+/** False until storage has been read, so that a dismissed hint never flashes. */
+export function useCanShowHint(hint: LocationHint): boolean {
+  return useStore(
+    useAppStores().position.dismissedHints,
+    ({ value, isLoaded, failure }) => (isLoaded || failure !== null) && !value.includes(hint),
+  );
+}
+
+export function useIsOutsideServiceArea(): boolean {
+  const { position, stations, network } = useAppStores();
+  const point = useStore(position, (state) => state.stablePoint);
+  const cityCenter = useStore(network, (state) => state.network.center);
+  return useStore(
+    stations,
+    (state) => point !== null && isOutsideServiceArea(point, state.stations, cityCenter),
+  );
+}
