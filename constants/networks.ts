@@ -1,7 +1,10 @@
 export interface Network {
   /** Scopes stored records, so it never changes once released. */
   id: string;
+  /** The English name. Show `getCityName` to riders. */
   city: string;
+  /** The name in each app language that spells it differently. */
+  cityTranslations?: Partial<Record<string, string>>;
   name: string;
   center: { lat: number; lon: number };
   discoveryUrl: string;
@@ -10,6 +13,7 @@ export interface Network {
 export const DEFAULT_NETWORK: Network = {
   id: 'barcelona',
   city: 'Barcelona',
+  cityTranslations: { fr: 'Barcelone' },
   name: 'Bicing',
   center: { lat: 41.3874, lon: 2.1686 },
   discoveryUrl: 'https://barcelona.publicbikesystem.net/customer/gbfs/v3.0/gbfs.json',
@@ -28,6 +32,7 @@ export const NETWORKS: readonly Network[] = [
   {
     id: 'valencia',
     city: 'Valencia',
+    cityTranslations: { ca: 'València', fr: 'Valence' },
     name: 'Valenbisi',
     center: { lat: 39.4699, lon: -0.3763 },
     discoveryUrl: 'https://api.cyclocity.fr/contracts/valence/gbfs/v3/gbfs.json',
@@ -35,7 +40,8 @@ export const NETWORKS: readonly Network[] = [
   {
     id: 'paris',
     city: 'Paris',
-    name: "Vélib' Métropole",
+    cityTranslations: { es: 'París', ca: 'París' },
+    name: 'Vélib’ Métropole',
     center: { lat: 48.8584, lon: 2.3439 },
     discoveryUrl:
       'https://velib-metropole-opendata.smovengo.cloud/opendata/Velib_Metropole/gbfs.json',
@@ -43,13 +49,15 @@ export const NETWORKS: readonly Network[] = [
   {
     id: 'lyon',
     city: 'Lyon',
-    name: "Vélo'v",
+    cityTranslations: { ca: 'Lió' },
+    name: 'Vélo’v',
     center: { lat: 45.764, lon: 4.8357 },
     discoveryUrl: 'https://api.cyclocity.fr/contracts/lyon/gbfs/v3/gbfs.json',
   },
   {
     id: 'marseille',
     city: 'Marseille',
+    cityTranslations: { es: 'Marsella', ca: 'Marsella' },
     name: 'levélo',
     center: { lat: 43.2908, lon: 5.3878 },
     discoveryUrl: 'https://gbfs.omega.fifteen.eu/gbfs/3.0/marseille/en/gbfs.json',
@@ -57,6 +65,7 @@ export const NETWORKS: readonly Network[] = [
   {
     id: 'milan',
     city: 'Milan',
+    cityTranslations: { es: 'Milán', ca: 'Milà' },
     name: 'BikeMi',
     center: { lat: 45.4655, lon: 9.1865 },
     discoveryUrl: 'https://gbfs.urbansharing.com/bikemi.com/gbfs.json',
@@ -71,6 +80,7 @@ export const NETWORKS: readonly Network[] = [
   {
     id: 'new-york',
     city: 'New York',
+    cityTranslations: { es: 'Nueva York', ca: 'Nova York' },
     name: 'Citi Bike',
     center: { lat: 40.7359, lon: -73.9911 },
     discoveryUrl: 'https://gbfs.citibikenyc.com/gbfs/2.3/gbfs.json',
@@ -99,6 +109,7 @@ export const NETWORKS: readonly Network[] = [
   {
     id: 'montreal',
     city: 'Montréal',
+    cityTranslations: { es: 'Montreal', ca: 'Mont-real' },
     name: 'BIXI',
     center: { lat: 45.5257, lon: -73.5822 },
     discoveryUrl: 'https://gbfs.velobixi.com/gbfs/2-2/gbfs.json',
@@ -113,6 +124,7 @@ export const NETWORKS: readonly Network[] = [
   {
     id: 'mexico-city',
     city: 'Mexico City',
+    cityTranslations: { es: 'Ciudad de México', ca: 'Ciutat de Mèxic', fr: 'Mexico' },
     name: 'Ecobici',
     center: { lat: 19.4128, lon: -99.1673 },
     discoveryUrl: 'https://gbfs.mex.lyftbikes.com/gbfs/gbfs.json',

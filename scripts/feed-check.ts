@@ -1,6 +1,8 @@
 import { parseArgs } from 'node:util';
+import { getMedianPoint } from '@/dev/feed-server/median';
 import { axiosFeedTransport } from '@/lib/gbfs/axios-feed-transport';
 import { createFeedClient, type FeedSnapshot } from '@/lib/gbfs/feed-client';
+import { formatCoordinates } from '@/lib/geo/geo-point';
 import type { Clock } from '@/lib/services';
 import { getDataAge } from '@/lib/stations/data-age';
 import { getClosure, getCount, type CountKind } from '@/lib/stations/station';
@@ -20,17 +22,10 @@ function describeError(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
 }
 
-function getMedian(values: number[]): number {
-  return values.sort((a, b) => a - b)[values.length >> 1]!;
-}
-
 function formatSummary({ stations, updatedAt }: FeedSnapshot): string {
   const sumCounts = (kind: CountKind): number =>
     stations.reduce((sum, station) => sum + getCount(station, kind), 0);
   const closedCount = stations.filter((station) => getClosure(station) !== null).length;
-  const center = (['lat', 'lon'] as const).map((axis) =>
-    getMedian(stations.map((station) => station[axis])).toFixed(4),
-  );
   const { ageMinutes, isStale } = getDataAge(updatedAt, clock.getNow());
   const samples = stations
     .slice(0, SAMPLE_COUNT)
@@ -42,7 +37,7 @@ function formatSummary({ stations, updatedAt }: FeedSnapshot): string {
     ['E-bikes', sumCounts('ebikes')],
     ['Free docks', sumCounts('docks')],
     ['Data age', `${ageMinutes} min${isStale ? ' (stale)' : ''}`],
-    ['Median position', center.join(', ')],
+    ['Median position', formatCoordinates(getMedianPoint(stations))],
     ['Examples', samples.join('; ')],
   ]
     .map(([label, value]) => `${String(label).padEnd(18)}${value}`)

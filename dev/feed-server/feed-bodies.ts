@@ -1,4 +1,3 @@
-import type { FeedFile } from '@/lib/gbfs/feed-error';
 import type { Station } from '@/lib/stations/station';
 import { SECOND_MS } from '@/lib/time';
 
@@ -49,16 +48,6 @@ function buildStatusRecord(station: Station): object {
       { vehicle_type_id: 'ELECTRIC', count: station.ebike },
     ],
   };
-}
-
-export function isDataFile(name: string): name is DataFile {
-  return DATA_FILES.some((file) => file === name);
-}
-
-/** Returns "station_status" for a URL that ends in "/station_status.json". */
-export function getFeedFile(url: string): FeedFile {
-  const name = /(\w+)\.json$/.exec(url)?.[1] ?? '';
-  return isDataFile(name) ? name : 'gbfs';
 }
 
 /** Returns a GBFS 3.0 discovery file that lists `files` beside `discoveryUrl`. */

@@ -93,7 +93,7 @@ function readCachedFile<T>(
 }
 
 export const SNAPSHOT_RECORD: RecordDefinition<CachedSnapshot | null> = {
-  key: 'stationCache',
+  key: 'station-cache',
   version: 1,
   defaultValue: null,
   parseData(data) {
@@ -108,7 +108,7 @@ export const SNAPSHOT_RECORD: RecordDefinition<CachedSnapshot | null> = {
 };
 
 export const METADATA_RECORD: RecordDefinition<CachedMetadata | null> = {
-  key: 'feedMetadata',
+  key: 'feed-metadata',
   version: 1,
   defaultValue: null,
   parseData(data) {

@@ -1,9 +1,4 @@
-import {
-  buildDataBody,
-  buildDiscoveryBody,
-  DATA_FILES,
-  getFeedFile,
-} from '@/dev/feed-server/feed-bodies';
+import { buildDataBody, buildDiscoveryBody, DATA_FILES } from '@/dev/feed-server/feed-bodies';
 import type { FeedResponse, FeedTransport } from '@/lib/gbfs/feed-transport';
 import type { Station } from '@/lib/stations/station';
 
@@ -25,8 +20,8 @@ export function createInMemoryFeed(options: { stations: Station[]; getNow: () =>
     if (fault === 'failing') return { status: 503, body: 'Service Unavailable' };
     if (fault === 'malformed') return { status: 200, body: '<html>Sign in to this Wi-Fi</html>' };
     const now = fault === 'frozen' ? faultSetAt : options.getNow();
-    const file = getFeedFile(url);
-    if (file === 'gbfs') return { status: 200, body: buildDiscoveryBody(url, DATA_FILES, now) };
+    const file = DATA_FILES.find((name) => url.endsWith(`/${name}.json`));
+    if (!file) return { status: 200, body: buildDiscoveryBody(url, DATA_FILES, now) };
     const servedStations =
       fault === 'zeroDocks' ? stations.map((station) => ({ ...station, docks: 0 })) : stations;
     return { status: 200, body: buildDataBody(file, servedStations, now) };

@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { Banner } from '@/components/ui/banner';
+import { useAppStores } from '@/hooks/use-app-stores';
+import { useLocalizer } from '@/hooks/use-localizer';
+import { getCityName } from '@/lib/networks/city-name';
+import { useCitySwitch } from './use-city-switch';
+
+/** Offers the city that the rider is in, or names the selected one when it may be wrong. */
+export function CityBanner(): ReactNode {
+  const { network: networkStore } = useAppStores();
+  const { network, offeredNetwork, notice } = useStore(networkStore);
+  const { t, language } = useLocalizer();
+  const { requestSwitch, confirmationSheet } = useCitySwitch();
+
+  if (offeredNetwork) {
+    const city = getCityName(offeredNetwork, language);
+    return (
+      <>
+        <Banner
+          icon="location-city"
+          color="brand"
+          title={t('cities.offer.title', { city })}
+          message={t('cities.offer.message', { network: offeredNetwork.name })}
+          action={{
+            label: t('cities.offer.switch'),
+            spokenLabel: t('cities.offer.switchTo', { city }),
+            onPress: () => requestSwitch(offeredNetwork),
+          }}
+          onDismiss={networkStore.dismissPrompt}
+        />
+        {confirmationSheet}
+      </>
+    );
+  }
+
+  if (!notice) return null;
+  return (
+    <Banner
+      icon="location-city"
+      color="brand"
+      title={t('cities.notice.title', { city: getCityName(network, language) })}
+      message={notice === 'outsideCoverage' ? t('cities.notice.outsideCoverage') : network.name}
+      action={{
+        label: t('cities.notice.change'),
+        spokenLabel: t('cities.notice.changeCity'),
+        onPress: () => router.push('/cities'),
+      }}
+      onDismiss={networkStore.dismissPrompt}
+    />
+  );
+}
