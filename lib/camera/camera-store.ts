@@ -43,6 +43,7 @@ export interface CameraStore extends StoreApi<CameraState> {
   restoreNorth(): void;
   showCity(): void;
   setFrame(frame: MapFrame): void;
+  isAnimating(): boolean;
   reportGesture(): void;
   /** Takes the camera that the map view shows. */
   reportCamera(camera: Camera, options: { isAtRest: boolean }): void;
@@ -191,6 +192,7 @@ export function createCameraStore({
   return {
     ...store,
     showCity,
+    isAnimating: moveTimer.isPending,
     cycleMode() {
       const hasHeading = position.heading.getState().headingDeg !== null;
       const mode = store.getState().mode === 'northUp' && hasHeading ? 'headingUp' : 'northUp';

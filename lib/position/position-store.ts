@@ -124,7 +124,7 @@ export function createPositionStore({
   }
 
   /**
-   * iOS ends a position stream on its first error, and Android's quick settings switch location
+   * iOS ends a position stream on most errors, and Android's quick settings switch location
    * services without an app state change. Neither is reported, so both are polled.
    */
   function recoverSensors(): void {

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button-row';
+import { FloatingCard } from '@/components/ui/floating-card';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Text } from '@/components/ui/text';
+import { useAppStores } from '@/hooks/use-app-stores';
+import { useLocalizer } from '@/hooks/use-localizer';
+import { useCanShowHint, useLocationAccess } from '@/hooks/use-rider-state';
+
+export function useIsLocationIntroVisible(): boolean {
+  const canShowIntro = useCanShowHint('intro');
+  return useLocationAccess() === 'undetermined' && canShowIntro;
+}
+
+/** Explains the location permission before the system's first prompt. */
+export function LocationIntroPanel(): ReactNode {
+  const { permissions, position } = useAppStores();
+  const { t } = useLocalizer();
+
+  return (
+    <FloatingCard className="gap-3 rounded-card p-4">
+      <View className="flex-row items-center gap-3">
+        <IconTile name="near-me" color="position" />
+        <Text role="heading" variant="row" className="flex-1">
+          {t('position.intro.title')}
+        </Text>
+      </View>
+      <Text color="textMuted">{t('position.intro.message')}</Text>
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          className="shrink grow"
+          label={t('common.notNow')}
+          onPress={() => position.dismissHint('intro')}
+        />
+        <Button
+          className="shrink grow"
+          label={t('position.intro.continue')}
+          onPress={() => permissions.request('foreground')}
+        />
+      </ButtonRow>
+    </FloatingCard>
+  );
+}
