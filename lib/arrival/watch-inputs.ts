@@ -1,0 +1,82 @@
+import type { DeviceStore } from '@/lib/device/device-store';
+import type { NetworkStore } from '@/lib/networks/network-store';
+import type { PermissionStore } from '@/lib/permissions/permission-store';
+import type { Position } from '@/lib/position/location-provider';
+import type { PositionStore } from '@/lib/position/position-store';
+import type { Services } from '@/lib/services';
+import { SECOND_MS } from '@/lib/time';
+import type { LocationTaskEvent } from './arrival-services';
+import { isMonitoring } from './arrival-watch';
+import { canTrackInBackground } from './watch-blocker';
+import type { WatchRunner } from './watch-runner';
+
+const TICK_INTERVAL_MS = 5 * SECOND_MS;
+
+export interface WatchInputDependencies {
+  services: Pick<Services, 'locationTasks' | 'location' | 'clock'>;
+  device: DeviceStore;
+  permissions: PermissionStore;
+  position: PositionStore;
+  network: NetworkStore;
+}
+
+/** Returns the newer of the app's and the system's last fix, without starting a sensor. */
+export async function readLatestPosition({
+  services,
+  position,
+}: WatchInputDependencies): Promise<Position | null> {
+  const systemFix = await services.location.getLastKnownPosition().catch(() => null);
+  const appFix = position.getState().position;
+  return appFix && appFix.timestamp >= (systemFix?.timestamp ?? 0) ? appFix : systemFix;
+}
+
+/** Routes everything that can advance a watch to `runner`. Call it synchronously at launch. */
+export function connectWatchInputs(
+  dependencies: WatchInputDependencies,
+  runner: WatchRunner,
+): void {
+  const { services, device, permissions, position, network } = dependencies;
+  let isTickScheduled = false;
+
+  async function handleTaskEvent(event: LocationTaskEvent): Promise<void> {
+    if (event.type === 'positions') {
+      const positions = [...event.positions].sort((a, b) => a.timestamp - b.timestamp);
+      positions.slice(-1).forEach((latest) => position.reportPosition(latest));
+      return runner.advanceWatch(
+        ...positions.map((fix) => ({ type: 'positionReceived' as const, position: fix })),
+      );
+    }
+    if (event.type === 'geofence' && event.transition === 'enter') {
+      const latestPosition = await readLatestPosition(dependencies);
+      return runner.advanceWatch({
+        type: 'geofenceEntered',
+        watchId: event.geofenceId,
+        latestPosition,
+      });
+    }
+    // Most task errors are transient. The permissions tell whether this one is.
+    if (event.type === 'error') await permissions.refresh();
+    return runner.advanceWatch();
+  }
+
+  /** Covers a phone that has no fix. It has no effect where background timers are frozen. */
+  function scheduleTick(): void {
+    const watch = runner.record.getState().value;
+    if (isTickScheduled || !watch || !isMonitoring(watch)) return;
+    isTickScheduled = true;
+    services.clock.startTimer(TICK_INTERVAL_MS, () => {
+      isTickScheduled = false;
+      scheduleTick();
+      void runner.advanceWatch();
+    });
+  }
+
+  services.locationTasks.defineTasks(handleTaskEvent);
+  runner.record.subscribe(scheduleTick);
+  network.subscribe(() => void runner.advanceWatch());
+  device.subscribeToActivation(runner.resumeWatch);
+  permissions.subscribe((state) => {
+    if (!canTrackInBackground(state)) void runner.advanceWatch({ type: 'monitoringLost' });
+  });
+  void runner.resumeWatch();
+}
