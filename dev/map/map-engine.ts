@@ -1,15 +1,16 @@
 import { createContext, use } from 'react';
+import { Dimensions } from 'react-native';
 import type { Camera, LatLng, MapViewProps, Point } from 'react-native-maps';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { MapViewHandle } from '@/components/map/map-primitives';
 import type { DeviceInfo } from '@/lib/services';
 import {
   convertAltitudeToZoom,
-  fitRegion,
   getAltitude,
   getFocalPoint,
-  getVisibleBounds,
   getVisibleRegion,
+  interpolatePose,
+  normalizePose,
   projectCoordinate,
   unprojectPoint,
   type CameraPose,
@@ -17,19 +18,7 @@ import {
 } from './map-projection';
 
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
-const ZOOM_RANGE = { min: 3, max: 20 };
 const DEFAULT_ANIMATION_MS = 500;
-
-/** The size applies until the first layout event, which Jest never sends. */
-const INITIAL_STATE: MapEngineState = {
-  width: 390,
-  height: 754,
-  padding: NO_PADDING,
-  center: { latitude: 0, longitude: 0 },
-  zoom: ZOOM_RANGE.min,
-  heading: 0,
-  isLaidOut: false,
-};
 
 interface MapEngineState extends MapProjection {
   isLaidOut: boolean;
@@ -76,31 +65,20 @@ export function buildEvent<Event extends { nativeEvent: unknown }>(
   return { nativeEvent, stopPropagation } as Event & { stopPropagation: () => void };
 }
 
-function interpolatePose(from: CameraPose, to: CameraPose, progress: number): CameraPose {
-  const interpolate = (start: number, end: number): number => start + (end - start) * progress;
-  const headingDelta = ((to.heading - from.heading + 540) % 360) - 180;
-  return {
-    center: {
-      latitude: interpolate(from.center.latitude, to.center.latitude),
-      longitude: interpolate(from.center.longitude, to.center.longitude),
-    },
-    zoom: interpolate(from.zoom, to.zoom),
-    heading: from.heading + headingDelta * progress,
-  };
-}
-
-function normalizePose({ center, zoom, heading }: CameraPose): CameraPose {
-  return {
-    center,
-    zoom: Math.min(Math.max(zoom, ZOOM_RANGE.min), ZOOM_RANGE.max),
-    heading: ((heading % 360) + 360) % 360,
-  };
-}
-
 export function createMapEngine(os: DeviceInfo['os'], initialProps: MapViewProps): MapEngine {
-  const store = createStore<MapEngineState>(() => INITIAL_STATE);
+  const store = createStore<MapEngineState>(() => ({
+    // The map fills the window until the first layout event, which Jest never sends.
+    width: Dimensions.get('window').width,
+    height: Dimensions.get('window').height,
+    padding: NO_PADDING,
+    center: { latitude: 0, longitude: 0 },
+    zoom: 0,
+    heading: 0,
+    isLaidOut: false,
+  }));
   let props = initialProps;
   let isReady = false;
+  let isGestureActive = false;
   /** Incremented to cancel the running animation. */
   let animationId = 0;
 
@@ -115,7 +93,10 @@ export function createMapEngine(os: DeviceInfo['os'], initialProps: MapViewProps
     return normalizePose({ center, zoom, heading: camera.heading ?? current.heading });
   }
 
-  function emitRegion(name: 'onRegionChange' | 'onRegionChangeComplete', isGesture: boolean): void {
+  function emitRegion(
+    name: 'onRegionChangeStart' | 'onRegionChange' | 'onRegionChangeComplete',
+    isGesture: boolean,
+  ): void {
     // Apple Maps never reports a gesture.
     const details = { isGesture: os === 'android' && isGesture };
     if (isReady) props[name]?.(getVisibleRegion(store.getState()), details);
@@ -150,21 +131,26 @@ export function createMapEngine(os: DeviceInfo['os'], initialProps: MapViewProps
     void Promise.resolve().then(drawFrame);
   }
 
-  const { initialCamera, initialRegion } = initialProps;
-  if (initialRegion) store.setState(fitRegion({ ...INITIAL_STATE, zoom: 15 }, initialRegion));
-  if (initialCamera) store.setState(resolveCamera(initialCamera));
+  function setCamera(camera: Partial<Camera>): void {
+    if (!isReady) return;
+    animationId += 1;
+    store.setState(resolveCamera(camera));
+    void Promise.resolve().then(() => emitRegion('onRegionChangeComplete', false));
+  }
+
+  store.setState(resolveCamera(initialProps.initialCamera ?? {}));
 
   return {
     os,
     store,
     handle: {
       animateCamera,
+      setCamera,
       async getCamera() {
         const state = store.getState();
         const scale = os === 'ios' ? { altitude: getAltitude(state) } : { zoom: state.zoom };
         return { center: state.center, heading: state.heading, pitch: 0, ...scale };
       },
-      getMapBoundaries: async () => getVisibleBounds(store.getState()),
     },
     setProps(nextProps) {
       props = nextProps;
@@ -195,6 +181,8 @@ export function createMapEngine(os: DeviceInfo['os'], initialProps: MapViewProps
     },
     applyGesture({ from, to, zoomDelta = 0, headingDelta = 0 }) {
       animationId += 1;
+      if (!isGestureActive) emitRegion('onRegionChangeStart', true);
+      isGestureActive = true;
       const current = store.getState();
       const pose = normalizePose({
         center: unprojectPoint(current, from),
@@ -207,12 +195,14 @@ export function createMapEngine(os: DeviceInfo['os'], initialProps: MapViewProps
         { x: 2 * focalPoint.x - to.x, y: 2 * focalPoint.y - to.y },
       );
       store.setState({ ...pose, center });
-      if (from.x !== to.x || from.y !== to.y) {
-        props.onPanDrag?.(buildEvent(buildClickData(pose.center)));
-      }
+      // Fingers move during a pinch or a rotation too, so the pan recognizer fires for all three.
+      props.onPanDrag?.(buildEvent(buildClickData(pose.center)));
       emitRegion('onRegionChange', true);
     },
-    endGesture: () => emitRegion('onRegionChangeComplete', true),
+    endGesture() {
+      isGestureActive = false;
+      emitRegion('onRegionChangeComplete', true);
+    },
     pressMap: (coordinate) => props.onPress?.(buildEvent(buildClickData(coordinate))),
     longPressMap: (coordinate) => props.onLongPress?.(buildEvent(buildClickData(coordinate))),
     handleMarkerPress(coordinate, stopsPropagation) {

@@ -1,4 +1,4 @@
-import type { BoundingBox, EdgePadding, LatLng, Point, Region } from 'react-native-maps';
+import type { EdgePadding, LatLng, Point, Region } from 'react-native-maps';
 
 export interface CameraPose {
   center: LatLng;
@@ -16,6 +16,7 @@ export interface MapProjection extends CameraPose {
 
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 const TILE_SIZE = 256;
+const ZOOM_RANGE = { min: 3, max: 20 };
 const EQUATOR_LENGTH_M = 40_075_016.686;
 /** Visible ground height per meter of altitude, for a vertical field of view of 30 degrees. */
 const GROUND_HEIGHT_PER_ALTITUDE = 2 * Math.tan(15 * RADIANS_PER_DEGREE);
@@ -78,7 +79,7 @@ export function getMetersPerDp(latitude: number, zoom: number): number {
 }
 
 /** Returns the bounding box of the padded area, which grows when the map is rotated. */
-export function getVisibleBounds(projection: MapProjection): BoundingBox {
+export function getVisibleRegion(projection: MapProjection): Region {
   const { width, height, padding } = projection;
   const corners = [padding.left, width - padding.right].flatMap((x) =>
     [padding.top, height - padding.bottom].map((y) => unprojectPoint(projection, { x, y })),
@@ -86,29 +87,10 @@ export function getVisibleBounds(projection: MapProjection): BoundingBox {
   const latitudes = corners.map((corner) => corner.latitude);
   const longitudes = corners.map((corner) => corner.longitude);
   return {
-    northEast: { latitude: Math.max(...latitudes), longitude: Math.max(...longitudes) },
-    southWest: { latitude: Math.min(...latitudes), longitude: Math.min(...longitudes) },
-  };
-}
-
-export function getVisibleRegion(projection: MapProjection): Region {
-  const { northEast, southWest } = getVisibleBounds(projection);
-  return {
     ...projection.center,
-    latitudeDelta: northEast.latitude - southWest.latitude,
-    longitudeDelta: northEast.longitude - southWest.longitude,
+    latitudeDelta: Math.max(...latitudes) - Math.min(...latitudes),
+    longitudeDelta: Math.max(...longitudes) - Math.min(...longitudes),
   };
-}
-
-/** Returns the closest north-up pose that shows all of `region`. */
-export function fitRegion(projection: MapProjection, region: Region): CameraPose {
-  const center = { latitude: region.latitude, longitude: region.longitude };
-  const visible = getVisibleRegion({ ...projection, center, heading: 0 });
-  const scale = Math.min(
-    visible.latitudeDelta / region.latitudeDelta,
-    visible.longitudeDelta / region.longitudeDelta,
-  );
-  return { center, heading: 0, zoom: projection.zoom + Math.log2(scale) };
 }
 
 /** Apple Maps describes its scale as a camera altitude in meters. */
@@ -118,4 +100,25 @@ export function getAltitude({ center, zoom, height }: MapProjection): number {
 
 export function convertAltitudeToZoom(projection: MapProjection, altitude: number): number {
   return projection.zoom + Math.log2(getAltitude(projection) / altitude);
+}
+
+export function interpolatePose(from: CameraPose, to: CameraPose, progress: number): CameraPose {
+  const interpolate = (start: number, end: number): number => start + (end - start) * progress;
+  const headingDelta = ((to.heading - from.heading + 540) % 360) - 180;
+  return {
+    center: {
+      latitude: interpolate(from.center.latitude, to.center.latitude),
+      longitude: interpolate(from.center.longitude, to.center.longitude),
+    },
+    zoom: interpolate(from.zoom, to.zoom),
+    heading: from.heading + headingDelta * progress,
+  };
+}
+
+export function normalizePose({ center, zoom, heading }: CameraPose): CameraPose {
+  return {
+    center,
+    zoom: Math.min(Math.max(zoom, ZOOM_RANGE.min), ZOOM_RANGE.max),
+    heading: ((heading % 360) + 360) % 360,
+  };
 }

@@ -49,7 +49,7 @@ export function getMapCamera() {
   return { center: convertToGeoPoint(center), zoom, heading, padding };
 }
 
-/** Returns the position of `point` in dp from the top left corner of the 390 by 754 dp map. */
+/** Returns the position of `point` in dp from the top left corner of the map. */
 export function getScreenPosition(point: GeoPoint) {
   return projectCoordinate(getEngine().store.getState(), convertToLatLng(point));
 }
