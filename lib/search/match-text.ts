@@ -17,7 +17,7 @@ function isAllowedRange({ boundaries }: SearchKey, pattern: Pattern, range: Rang
   const startsWord = boundaries.includes(range.start);
   const spansWords = boundaries.some((index) => index > range.start && index < range.end);
   if (!startsWord) return pattern.canStartMidWord && !spansWords;
-  if (spansWords) return pattern.canSpanWords;
+  if (spansWords && !pattern.canSpanWords) return false;
   return !pattern.isWholeWord || boundaries.includes(range.end);
 }
 

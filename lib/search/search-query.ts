@@ -60,23 +60,28 @@ function buildCriteria(text: string): Criterion[] {
   );
   // A trailing number may be incomplete, so "carrer napols 8" finds "C/ Nàpols, 82".
   const partialNumber = /\d$/.test(text) ? words.at(-1) : undefined;
-  const buildTerm = (word: string): Pattern[] => buildWordPatterns(word, word === partialNumber);
-  const nameWords = words.filter((word) => !isStreetType(word));
-
   const phrases = [buildPhrasePattern(typedWords)];
   // "5th avenue" is the phrase "5 Ave", which ranks before "46 Ave & 5 St".
   const abbreviatedPhrase = buildPhrasePattern(words.map(abbreviateWord));
   if (words.length > 1 && abbreviatedPhrase.text !== typedWords.join('')) {
-    phrases.push(abbreviatedPhrase);
+    phrases.push({ ...abbreviatedPhrase, isWholeWord: partialNumber === undefined });
   }
 
   const criteria = [[phrases]];
-  if (words.length > 0) criteria.push(words.map(buildTerm));
+  if (words.length > 0) criteria.push(buildWordCriterion(words, partialNumber));
   // Many station names omit "carrer", "rue" or "avenue".
+  const nameWords = words.filter((word) => !isStreetType(word));
   if (nameWords.length < words.length && nameWords.join('').length >= MIN_INFIX_LENGTH) {
-    criteria.push(nameWords.map(buildTerm));
+    criteria.push(buildWordCriterion(nameWords, partialNumber));
   }
   return criteria;
+}
+
+/** Orders the terms by their number of spellings, so that most names fail on the cheapest. */
+function buildWordCriterion(words: string[], partialNumber: string | undefined): Criterion {
+  return words
+    .map((word) => buildWordPatterns(word, word === partialNumber))
+    .sort((a, b) => a.length - b.length);
 }
 
 function buildPhrasePattern(words: string[]): Pattern {

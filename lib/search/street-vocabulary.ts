@@ -1,9 +1,9 @@
-/** Words are folded. They cover the languages of the bundled cities' station names. */
+/** Maps a folded word to its abbreviations in station names, the most common first. */
 type Abbreviations = Record<string, string[]>;
 
 const STREET_TYPE_ABBREVIATIONS: Abbreviations = {
   avenida: ['av', 'avda'],
-  avenue: ['av', 'ave'],
+  avenue: ['ave', 'av'],
   avinguda: ['av', 'avda'],
   boulevard: ['bd', 'blvd', 'boul'],
   calle: ['c'],
