@@ -1,3 +1,1 @@
-export default function Route() {
-  return null;
-}
+export { MapScreen as default } from '@/components/map/map-screen';

@@ -3,6 +3,8 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ActionHost } from '@/components/actions/action-host';
+import { ArrivalHost } from '@/components/arrival/arrival-host';
 import { useAppStores } from '@/hooks/use-app-stores';
 import { useAppColorScheme, usePalette } from '@/hooks/use-palette';
 import { ToastHost } from './toast-host';
@@ -19,7 +21,10 @@ export function RootNavigator(): ReactNode {
         <PortalProvider>
           <Stack screenOptions={{ headerShown: false }}>
             <Stack.Screen name="(tabs)" />
+            <Stack.Screen name="search" options={{ animation: 'fade', animationDuration: 150 }} />
           </Stack>
+          <ArrivalHost />
+          <ActionHost />
         </PortalProvider>
         <ToastHost />
         <StatusBar style="auto" />

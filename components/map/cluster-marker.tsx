@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
-import { COUNT_APPEARANCE } from '@/constants/count-appearance';
+import { COUNT_APPEARANCE, getCountColor } from '@/constants/count-appearance';
 import { MARKER_SHADOW } from '@/constants/theme';
 import { useAppStores } from '@/hooks/use-app-stores';
 import { useLocalizer } from '@/hooks/use-localizer';
@@ -25,7 +25,7 @@ export const ClusterMarker = memo(function ClusterMarker({
   const palette = usePalette();
   const count = useStationState((state) => sumClusterCount(stationIds, state.stationsById, mode));
   const isStale = useStationState((state) => state.isStale);
-  const color = isStale || count === 0 ? 'stale' : COUNT_APPEARANCE[mode].color;
+  const color = getCountColor(mode, count, isStale);
 
   return (
     <ViewMarker

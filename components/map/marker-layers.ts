@@ -3,6 +3,7 @@ export const MARKER_LAYERS = {
   emptyStation: 10,
   station: 20,
   cluster: 30,
+  savedAddress: 35,
   favoriteStation: 40,
   pin: 50,
   selectedStation: 60,

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { COUNT_APPEARANCE } from '@/constants/count-appearance';
+import { getCountColor } from '@/constants/count-appearance';
 import { useAppStores } from '@/hooks/use-app-stores';
 import { useFavoriteStation } from '@/hooks/use-favorite-station';
 import { useLocalizer } from '@/hooks/use-localizer';
@@ -38,8 +38,8 @@ export const StationMarker = memo(function StationMarker({
   if (!marker) return null;
 
   const { name, lat, lon, isStale, ...appearance } = marker;
-  const color = isStale || appearance.count === 0 ? 'stale' : COUNT_APPEARANCE[mode].color;
-  const face = { ...appearance, color, isFavorite, isSelected } as const;
+  const color = getCountColor(mode, appearance.count, isStale);
+  const face = { ...appearance, color, isFavorite, isSelected };
   const countText =
     appearance.style === 'closed'
       ? t('stations.closure.closed')

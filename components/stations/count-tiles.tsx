@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { TintedView } from '@/components/ui/tinted-view';
-import { COUNT_APPEARANCE } from '@/constants/count-appearance';
+import { COUNT_APPEARANCE, getCountColor } from '@/constants/count-appearance';
 import { useAvailableCountKinds, useStationState } from '@/hooks/use-stations';
 import { getCount, type CountKind, type StationCounts } from '@/lib/stations/station';
 
@@ -30,7 +30,7 @@ interface CountTileProps {
 }
 
 function CountTile({ kind, count, isStale }: CountTileProps): ReactNode {
-  const color = isStale || count === 0 ? 'stale' : COUNT_APPEARANCE[kind].color;
+  const color = getCountColor(kind, count, isStale);
   const content = (
     <>
       <Icon name={COUNT_APPEARANCE[kind].icon} size={15} color={color} />

@@ -9,3 +9,11 @@ export function resolveSystemLanguage(languageTags: string[]): Language {
   }
   return 'en';
 }
+
+/** Each language is named in itself, so that it can be found from any other. */
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  en: 'English',
+  es: 'Español',
+  ca: 'Català',
+  fr: 'Français',
+};

@@ -13,7 +13,7 @@ function createIntegerSchema(range: { min: number; max: number }): v.GenericSche
 
 /** An invalid field falls back to its default and leaves the other fields intact. */
 const settingsSchema = v.object({
-  navApp: v.fallback(v.picklist(['system', 'apple', 'google', 'citymapper']), 'system'),
+  navApp: v.fallback(v.picklist(['system', 'apple', 'google', 'citymapper', 'other']), 'system'),
   alertRadiusM: v.fallback(createIntegerSchema(ALERT_RADIUS_RANGE_M), 400),
   minDocks: v.fallback(createIntegerSchema(MIN_DOCKS_RANGE), 1),
   mapMode: v.fallback(v.picklist(MAP_MODES), 'bikes'),

@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { StorageBanner } from '@/components/app/storage-banner';
+import { WatchBanner } from '@/components/arrival/watch-banner';
+import { CityBanner } from '@/components/cities/city-banner';
+import { LocationBanner } from '@/components/position/location-banner';
+import { OfflineBanner } from '@/components/stations/offline-banner';
+import { FloatingCard } from '@/components/ui/floating-card';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { useAppStores } from '@/hooks/use-app-stores';
+import { useLocalizer } from '@/hooks/use-localizer';
+import { ModeToggle } from './mode-toggle';
+
+export function MapTopBar(): ReactNode {
+  const { t } = useLocalizer();
+  const hasSelection = useStore(useAppStores().map, (state) => state.selection !== null);
+
+  return (
+    <View pointerEvents="box-none" className="gap-2">
+      <FloatingCard className="rounded-control">
+        <Touchable
+          label={t('map.search')}
+          className="min-h-12 flex-row items-center gap-3 px-3.5"
+          onPress={() => router.navigate('/search')}
+        >
+          <Icon name="search" color="textMuted" />
+          <Text
+            variant="row"
+            color="textMuted"
+            numberOfLines={1}
+            className="shrink"
+            style={{ fontWeight: '400' }}
+          >
+            {t('map.search')}
+          </Text>
+        </Touchable>
+      </FloatingCard>
+      <ModeToggle />
+      <StorageBanner isFloating />
+      {/* Above an open sheet, the remaining map area is needed for the selection. */}
+      {!hasSelection && (
+        <>
+          <WatchBanner />
+          <OfflineBanner />
+          <CityBanner />
+          <LocationBanner />
+        </>
+      )}
+    </View>
+  );
+}
