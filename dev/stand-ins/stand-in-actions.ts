@@ -73,7 +73,8 @@ export function createStandInActions({ state: phone, clock }: StandInContext): S
 
   function setLauncherShortcuts(launcherShortcuts: LauncherShortcut[]): void {
     const { os, isAppActive } = phone.getState();
-    if (os === 'android' && !isAppActive) throw new Error('The current activity is unavailable');
+    if (os === 'ios') return;
+    if (!isAppActive) throw new Error('The current activity is unavailable');
     state.setState({ launcherShortcuts });
   }
 

@@ -11,7 +11,7 @@ export interface IncomingLinks {
 
 export interface LauncherShortcut {
   title: string;
-  icon: 'nearest' | 'address' | 'alert';
+  icon: 'address' | 'alert';
   link: string;
 }
 
@@ -19,10 +19,12 @@ export interface LauncherShortcut {
 export interface AddressEntity {
   id: string;
   label: string;
+  stationsLink: string;
+  watchLink: string;
 }
 
 export interface SystemShortcuts {
-  /** Replaces the menu of the app icon. Rejects on Android while the app has no activity. */
+  /** Replaces Android's dynamic shortcuts; rejects without an activity. Does nothing on iOS. */
   setLauncherShortcuts(shortcuts: LauncherShortcut[]): Promise<void>;
   /** Replaces the addresses that App Intents offer. Does nothing on Android. */
   setAddressEntities(entities: AddressEntity[]): void;

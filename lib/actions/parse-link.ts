@@ -2,7 +2,8 @@ import * as v from 'valibot';
 import { LINK_PATHS, LINK_SCHEME, type AddressActionKind } from './action-links';
 
 export type ParsedLink =
-  | { kind: 'openApp' | 'getNearestStations' }
+  | { kind: 'openApp' }
+  | { kind: 'getNearestStations' }
   /** `networkId` is null when the link means the selected network. */
   | { kind: 'showStation'; stationId: string; networkId: string | null }
   /** `address` is an id or a label. */

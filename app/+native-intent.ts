@@ -1,0 +1,1 @@
+export { redirectSystemPath } from '@/lib/actions/redirect-system-path';

@@ -1,0 +1,1 @@
+export { NearestStationsScreen as default } from '@/components/actions/nearest-stations-screen';

@@ -1,0 +1,1 @@
+export { WidgetsAndVoiceScreen as default } from '@/components/actions/widgets-and-voice-screen';
