@@ -55,11 +55,10 @@ export function decodeRecord<T>(
   definition: RecordDefinition<T>,
   text: string,
 ): ParsedData<T> | null {
-  let envelope: { version?: unknown; data?: unknown } | null;
   try {
-    envelope = JSON.parse(text);
+    const envelope: { version?: unknown; data?: unknown } | null = JSON.parse(text);
+    return envelope?.version === definition.version ? definition.parseData(envelope.data) : null;
   } catch {
     return null;
   }
-  return envelope?.version === definition.version ? definition.parseData(envelope.data) : null;
 }

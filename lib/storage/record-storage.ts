@@ -40,6 +40,7 @@ export function createRecordStorage({
 
   async function retryFailures(): Promise<void> {
     await Promise.all(records.map((record) => record.flush()));
+    updateFailure();
   }
 
   return {

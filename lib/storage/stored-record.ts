@@ -41,24 +41,33 @@ export function createStoredRecord<T>(
   let loading: Promise<boolean> | null = null;
   let writeQueue = Promise.resolve(true);
 
+  function setFailure(failure: StorageFailure | null): void {
+    if (failure !== store.getState().failure) store.setState({ failure });
+  }
+
   async function readValue(): Promise<boolean> {
-    const text = await storage.getItem(definition.key);
+    let text: string | null;
+    try {
+      text = await storage.getItem(definition.key);
+    } catch {
+      setFailure('read');
+      return false;
+    }
     if (text !== null) {
       const parsed = decodeRecord(definition, text);
       if (parsed) storedValue = parsed.value;
       if (!parsed?.isComplete) textToBackUp = text;
     }
     const value = changesBeforeLoad.splice(0).reduce((next, change) => change(next), storedValue);
-    store.setState({ value, isLoaded: true, failure: null });
     if (value !== storedValue) void flush();
+    store.setState({ value, isLoaded: true, failure: null });
     return true;
   }
 
   function load(): Promise<boolean> {
-    loading ??= readValue().catch(() => {
+    if (store.getState().isLoaded) return Promise.resolve(true);
+    loading ??= readValue().finally(() => {
       loading = null;
-      store.setState({ failure: 'read' });
-      return false;
     });
     return loading;
   }
@@ -74,32 +83,39 @@ export function createStoredRecord<T>(
         storedValue = value;
       }
     } catch {
-      store.setState({ failure: 'write' });
+      setFailure('write');
       return false;
     }
-    if (store.getState().failure) store.setState({ failure: null });
+    setFailure(null);
     return true;
   }
 
   function flush(): Promise<boolean> {
-    writeQueue = writeQueue.then(writeValue);
+    // A listener that throws rejects one write, which must not block the later ones.
+    writeQueue = writeQueue.then(writeValue, writeValue);
     return writeQueue;
   }
 
   function update(change: (value: T) => T): Promise<boolean> {
     const { value, isLoaded } = store.getState();
+    const nextValue = change(value);
     if (!isLoaded) changesBeforeLoad.push(change);
-    store.setState({ value: change(value) });
-    return flush();
+    // The write starts after this function returns, so it stores `nextValue` even if a listener throws.
+    const writing = flush();
+    if (nextValue !== value) store.setState({ value: nextValue });
+    return writing;
   }
 
   const { getState, getInitialState, subscribe } = store;
   return { getState, getInitialState, subscribe, load, update, flush };
 }
 
-/** Copies `text` to the first unused `<key>.backup.<n>`, so no earlier backup is overwritten. */
+/** Copies `text` to the first unused `<key>.backup.<n>`, unless an earlier backup equals it. */
 async function writeBackup(storage: KeyValueStorage, key: string, text: string): Promise<void> {
-  let index = 1;
-  while ((await storage.getItem(`${key}.backup.${index}`)) !== null) index += 1;
-  await storage.setItem(`${key}.backup.${index}`, text);
+  for (let number = 1; ; number += 1) {
+    const backupKey = `${key}.backup.${number}`;
+    const backupText = await storage.getItem(backupKey);
+    if (backupText === text) return;
+    if (backupText === null) return storage.setItem(backupKey, text);
+  }
 }
