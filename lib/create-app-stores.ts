@@ -1,5 +1,6 @@
 import { createActionController } from './actions/action-controller';
 import { createArrivalController } from './arrival/arrival-controller';
+import { createCameraStore } from './camera/camera-store';
 import { createDeviceStore } from './device/device-store';
 import { createDiagnosticsLog } from './diagnostics/diagnostics-log';
 import { createDirections } from './directions/directions';
@@ -39,9 +40,10 @@ export function createAppStores(services: Services) {
   const network = createNetworkStore({ ...core, position });
   const stations = createStationStore({ ...core, network });
   const map = createMapStore({ network });
+  const camera = createCameraStore({ ...core, position, network, stations, map });
   const addressLookup = createAddressLookup({ ...core, network });
   const directions = createDirections(core);
-  const city = { ...core, position, network, stations, map, addressLookup, directions };
+  const city = { ...core, position, network, stations, map, camera, addressLookup, directions };
 
   const favoriteStations = createFavoriteStationStore(city);
   const savedAddresses = createSavedAddressStore(city);

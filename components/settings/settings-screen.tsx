@@ -10,6 +10,7 @@ import { Section } from '@/components/ui/section';
 import { useAppStores } from '@/hooks/use-app-stores';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { useSetting } from '@/hooks/use-setting';
+import { getCityName } from '@/lib/networks/city-name';
 import { ALERT_RADIUS_RANGE_M, MIN_DOCKS_RANGE } from '@/lib/settings/settings';
 import { LanguageRow } from './language-row';
 import { LocationPermissionRow, NotificationPermissionRow } from './permission-rows';
@@ -20,7 +21,7 @@ const ALERT_RADIUS_STEP_M = 50;
 
 export function SettingsScreen(): ReactNode {
   const stores = useAppStores();
-  const { t, formatDistance } = useLocalizer();
+  const { t, language, formatDistance } = useLocalizer();
   const network = useStore(stores.network, (state) => state.network);
   const [alertRadiusM, setAlertRadiusM] = useSetting('alertRadiusM');
   const [minDocks, setMinDocks] = useSetting('minDocks');
@@ -64,8 +65,8 @@ export function SettingsScreen(): ReactNode {
             <IconRow
               icon="location-city"
               iconColor="brand"
-              title={t('settings.region.city')}
-              value={network.city}
+              title={t('cities.title')}
+              value={getCityName(network, language)}
               hasChevron
               onPress={() => router.navigate('/cities')}
             />
