@@ -2,6 +2,7 @@ import type { Network } from '@/constants/networks';
 import type { DiagnosticsRecorder } from '@/lib/diagnostics/diagnostic-event';
 import { createFeedClient, type FeedClient, type FeedMetadata } from '@/lib/gbfs/feed-client';
 import { FeedError } from '@/lib/gbfs/feed-error';
+import type { FeedResponse } from '@/lib/gbfs/feed-transport';
 import type { Services } from '@/lib/services';
 import { MINUTE_MS } from '@/lib/time';
 import { NO_BIKE_TYPES_SEEN, updateBikeTypesSeenAt } from './bike-types';
@@ -26,7 +27,7 @@ export interface StationSession {
   network: Network;
   cacheRead: Promise<void>;
   refresh(isStatusOnly: boolean): Promise<boolean>;
-  /** No callback runs and nothing is stored after this call. */
+  /** No request starts, no callback runs and nothing is stored after this call. */
   close(): void;
 }
 
@@ -55,12 +56,17 @@ export function openStationSession(options: StationSessionOptions): StationSessi
 
   const cacheRead = readSnapshot();
 
+  async function fetchText(url: string, signal: AbortSignal): Promise<FeedResponse> {
+    if (isClosed) throw new Error(`The session of network ${networkId} is closed`);
+    return services.feedTransport.fetchText(url, signal);
+  }
+
   /** Metadata is read after the snapshot, so that it does not delay the first markers. */
   async function openClient(): Promise<FeedClient> {
     await cacheRead;
     storedMetadata = (await cache.read(METADATA_RECORD, networkId))?.metadata ?? storedMetadata;
     return createFeedClient({
-      services,
+      services: { clock: services.clock, feedTransport: { fetchText } },
       discoveryUrl: network.discoveryUrl,
       metadata: storedMetadata,
       onRecoveredError: recordFailure,
@@ -89,7 +95,7 @@ export function openStationSession(options: StationSessionOptions): StationSessi
   async function runRefresh(isStatusOnly: boolean): Promise<boolean> {
     const refreshNumber = ++refreshCount;
     const client = await (clientOpening ??= openClient());
-    const snapshot = isClosed ? null : await fetchSnapshot(client, isStatusOnly);
+    const snapshot = await fetchSnapshot(client, isStatusOnly);
     if (isClosed || refreshNumber !== refreshCount) return false;
     pendingRefresh = null;
     options.onRefreshEnd(snapshot);
