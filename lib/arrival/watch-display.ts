@@ -1,5 +1,5 @@
 import { offsetPoint, type GeoPoint } from '@/lib/geo/geo-point';
-import type { ArrivalWatch } from './arrival-watch';
+import { isMonitoring, type ArrivalWatch } from './arrival-watch';
 
 /** Returns the station that the route leads to: none before the alert, or once it has filled up. */
 export function getRouteStationId(watch: ArrivalWatch): string | null {
@@ -16,4 +16,16 @@ export function listFramedPoints(
     ? [routeStation, watch]
     : [0, 90, 180, 270].map((bearingDeg) => offsetPoint(watch, watch.radiusM, bearingDeg));
   return [...targets, ...(rider ? [rider] : [])].map(({ lat, lon }) => ({ lat, lon }));
+}
+
+export function getShownWatch({
+  watch,
+  isRouteRetained,
+}: {
+  watch: ArrivalWatch | null;
+  isRouteRetained: boolean;
+}): ArrivalWatch | null {
+  if (!watch || watch.state === 'pending') return null;
+  const hasRetainedRoute = isRouteRetained && getRouteStationId(watch) !== null;
+  return isMonitoring(watch) || hasRetainedRoute ? watch : null;
 }

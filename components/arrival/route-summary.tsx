@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { DirectionArrow } from '@/components/position/direction-arrow';
+import { Button } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button-row';
+import { Text } from '@/components/ui/text';
+import { TintedView } from '@/components/ui/tinted-view';
+import { useAppStores } from '@/hooks/use-app-stores';
+import { useDataAgeText } from '@/hooks/use-data-age-text';
+import { useFavoriteStation } from '@/hooks/use-favorite-station';
+import { useLocalizer } from '@/hooks/use-localizer';
+import { useStationState, type StationSummary } from '@/hooks/use-stations';
+import type { ArrivalWatch } from '@/lib/arrival/arrival-watch';
+import { describeOffset } from '@/lib/arrival/notice-text';
+import { getDistanceM } from '@/lib/geo/geo-point';
+
+interface RouteSummaryProps {
+  watch: ArrivalWatch;
+  station: StationSummary;
+}
+
+/** The suggested station with its live count, and the way to get there. */
+export function RouteSummary({ watch, station }: RouteSummaryProps): ReactNode {
+  const { arrival, position } = useAppStores();
+  const localizer = useLocalizer();
+  const { t, formatDistance } = localizer;
+  const rider = useStore(position, (state) => state.stablePoint);
+  const dataAgeText = useDataAgeText();
+  const name = useFavoriteStation(station.id).label ?? station.name;
+
+  const offset = describeOffset(getDistanceM(watch, station), watch.label, localizer);
+  const heading = `${t('arrival.panel.dockHere')} · ${offset}`;
+  const rideText =
+    rider && t('arrival.panel.toRide', { distance: formatDistance(getDistanceM(rider, station)) });
+  const details = [rideText, dataAgeText].filter(Boolean).join(' · ');
+  const docksText = t('stations.count.docks', { count: station.docks });
+
+  return (
+    <View className="gap-3 p-3.5">
+      <View
+        accessible
+        role="summary"
+        aria-label={[heading, name, docksText, details].join(', ')}
+        className="flex-row flex-wrap items-center gap-x-3 gap-y-2"
+      >
+        <View className="grow basis-[8rem] gap-0.5 pl-0.5">
+          <Text variant="label" color="dock" numberOfLines={2}>
+            {heading}
+          </Text>
+          <Text variant="heading" numberOfLines={2}>
+            {name}
+          </Text>
+          <View className="flex-row items-center gap-1">
+            <DirectionArrow lat={station.lat} lon={station.lon} />
+            <Text variant="secondary" color="textMuted" className="shrink">
+              {details}
+            </Text>
+          </View>
+        </View>
+        <DockCount count={station.docks} />
+      </View>
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          className="shrink grow"
+          label={t('common.done')}
+          onPress={arrival.cancelWatch}
+        />
+        <Button
+          icon="directions"
+          className="shrink grow-[8]"
+          label={t('directions.title')}
+          onPress={arrival.openNavigation}
+        />
+      </ButtonRow>
+    </View>
+  );
+}
+
+function DockCount({ count }: { count: number }): ReactNode {
+  const { t } = useLocalizer();
+  const isStale = useStationState((state) => state.isStale);
+  const color = isStale || count === 0 ? 'stale' : 'dock';
+
+  return (
+    <TintedView color={color} className="max-w-[6rem] items-center rounded-control px-3 py-2">
+      <Text variant="title" color={color} style={{ fontVariant: ['tabular-nums'] }}>
+        {count}
+      </Text>
+      <Text variant="label" color={color} className="text-center">
+        {t('arrival.panel.freeDocks', { count })}
+      </Text>
+    </TintedView>
+  );
+}
