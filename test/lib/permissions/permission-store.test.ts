@@ -1,0 +1,32 @@
+import { createTestPhone, flushPromises, launchApp } from '@/test/support/test-phone';
+
+test('reads permissions again on return to the foreground', async () => {
+  const phone = createTestPhone();
+  const { permissions } = await launchApp(phone);
+
+  phone.state.setState({ isAppActive: false, notifications: 'denied' });
+  phone.state.setState({ isAppActive: true });
+  await flushPromises();
+
+  expect(permissions.getState().notifications).toBe('denied');
+});
+
+test('a refused "Always" prompt still reads as denied after an iOS relaunch', async () => {
+  const phone = createTestPhone({
+    os: 'ios',
+    background: 'undetermined',
+    promptAnswers: { foreground: 'granted', background: 'denied', notifications: 'granted' },
+  });
+  await (await launchApp(phone)).permissions.request('background');
+  phone.state.setState({ background: 'undetermined' });
+
+  const { permissions } = await launchApp(phone);
+
+  expect(permissions.getState().background).toBe('denied');
+});
+
+test('an "Always" permission that was never requested reads as undetermined', async () => {
+  const { permissions } = await launchApp(createTestPhone({ background: 'undetermined' }));
+
+  expect(permissions.getState().background).toBe('undetermined');
+});
