@@ -7,7 +7,7 @@ import { parseStationInformation, type StationInformation } from './station-info
 import { buildStations, parseStationStatus, type StationStatus } from './station-status';
 import { parseVehicleTypes, type VehicleType } from './vehicle-types';
 
-const METADATA_MAX_AGE_MS = DAY_MS;
+export const METADATA_MAX_AGE_MS = DAY_MS;
 const EARLY_INFORMATION_INTERVAL_MS = HOUR_MS;
 
 interface MetadataValues {

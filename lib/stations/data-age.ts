@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@/lib/time';
 
-const MAX_FRESH_AGE_MS = 5 * MINUTE_MS;
+export const MAX_FRESH_AGE_MS = 5 * MINUTE_MS;
 
 export interface DataAge {
   /** Whole minutes, never below 0. */
