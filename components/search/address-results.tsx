@@ -11,6 +11,7 @@ import { useDistanceOrigin } from '@/hooks/use-distance-origin';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { formatCoordinates, getDistanceM } from '@/lib/geo/geo-point';
 import type { AddressMatch } from '@/lib/geocoding/address-lookup';
+import { getCityName } from '@/lib/networks/city-name';
 import type { SearchSession } from '@/lib/search/search-session';
 
 interface AddressResultsProps {
@@ -56,9 +57,9 @@ interface AddressRowsProps extends Pick<AddressResultsProps, 'onSelect'> {
 }
 
 function AddressRows({ matches, onSelect }: AddressRowsProps): ReactNode {
-  const { t } = useLocalizer();
+  const { t, language } = useLocalizer();
   const origin = useDistanceOrigin();
-  const city = useStore(useAppStores().network, (state) => state.network.city);
+  const city = useStore(useAppStores().network, ({ network }) => getCityName(network, language));
 
   if (matches.length === 0) {
     return (

@@ -12,6 +12,7 @@ import { useAppStores } from '@/hooks/use-app-stores';
 import { useDataAgeText } from '@/hooks/use-data-age-text';
 import { useDistanceOrigin } from '@/hooks/use-distance-origin';
 import { useLocalizer } from '@/hooks/use-localizer';
+import { useStationLoadState } from '@/hooks/use-station-load-state';
 import { useStationSearch } from '@/hooks/use-station-search';
 import { useStationState } from '@/hooks/use-stations';
 import { splitByMatch } from '@/lib/search/match-text';
@@ -92,13 +93,10 @@ function highlightMatch(name: string, query: string): ReactNode {
 function NoStationResults(): ReactNode {
   const { stations } = useAppStores();
   const { t } = useLocalizer();
-  const [hasStations, hasRefreshFailed, isRefreshing] = useStationState((state) => [
-    state.stations.length > 0,
-    state.hasRefreshFailed,
-    state.isRefreshing,
-  ]);
+  const loadState = useStationLoadState();
+  const isRefreshing = useStationState((state) => state.isRefreshing);
 
-  if (hasStations) {
+  if (loadState === 'ready') {
     return (
       <Banner
         isFloating={false}
@@ -109,7 +107,7 @@ function NoStationResults(): ReactNode {
       />
     );
   }
-  if (hasRefreshFailed) {
+  if (loadState !== 'loading') {
     return (
       <Banner
         isFloating={false}

@@ -37,6 +37,8 @@ export interface SearchQuery {
   criteria: Criterion[];
 }
 
+const isNumber = (word: string): boolean => /^\d/.test(word);
+
 /** Truncates `input` to `MAX_QUERY_LENGTH` and collapses its whitespace. */
 export function normalizeQuery(input: string): string {
   return input.slice(0, MAX_QUERY_LENGTH).replace(/\s+/g, ' ').trim();
@@ -68,7 +70,9 @@ function buildCriteria(text: string): Criterion[] {
   }
 
   const criteria = [[phrases]];
-  if (words.length > 0) criteria.push(buildWordCriterion(words, partialNumber));
+  if (words.some((word) => word.length >= MIN_QUERY_LENGTH || isNumber(word))) {
+    criteria.push(buildWordCriterion(words, partialNumber));
+  }
   // Many station names omit "carrer", "rue" or "avenue".
   const nameWords = words.filter((word) => !isStreetType(word));
   if (nameWords.length < words.length && nameWords.join('').length >= MIN_INFIX_LENGTH) {
@@ -92,12 +96,11 @@ function buildPhrasePattern(words: string[]): Pattern {
 }
 
 function buildWordPatterns(word: string, isPartial: boolean): Pattern[] {
-  const isNumber = /^\d/.test(word);
   const typedPattern = {
     text: word,
-    canStartMidWord: !isNumber && word.length >= MIN_INFIX_LENGTH,
-    canSpanWords: !isNumber && word.length >= MIN_SPANNING_LENGTH,
-    isWholeWord: isNumber && !isPartial,
+    canStartMidWord: !isNumber(word) && word.length >= MIN_INFIX_LENGTH,
+    canSpanWords: !isNumber(word) && word.length >= MIN_SPANNING_LENGTH,
+    isWholeWord: isNumber(word) && !isPartial,
   };
   const alternativePatterns = listAlternativeSpellings(word).map((text) => ({
     text,

@@ -32,7 +32,7 @@ export interface FakeGeocoder extends StandIn<Geocoder> {
   setAddressParts(point: GeoPoint, parts: Partial<AddressParts> | null): void;
 }
 
-const EMPTY_PARTS: AddressParts = {
+export const EMPTY_ADDRESS_PARTS: AddressParts = {
   name: null,
   street: null,
   streetNumber: null,
@@ -81,7 +81,10 @@ export function createFakeGeocoder({ state, clock }: StandInContext): FakeGeocod
     reverseGeocodedPoints,
     setPoints: (query, points) => void pointsByQuery.set(query, points),
     setAddressParts: (point, parts) =>
-      void partsByPosition.set(formatCoordinates(point), parts && { ...EMPTY_PARTS, ...parts }),
+      void partsByPosition.set(
+        formatCoordinates(point),
+        parts && { ...EMPTY_ADDRESS_PARTS, ...parts },
+      ),
     connect: (process) => ({
       geocode: (query) => process.runNativeCall(() => geocode(query)),
       reverseGeocode: (point) => process.runNativeCall(() => reverseGeocode(point)),
