@@ -1,13 +1,11 @@
 import { useMemo } from 'react';
-import type { FavoriteStation } from '@/lib/favorites/favorite-station-store';
 import type { UndoRemoval } from '@/lib/favorites/ordered-list';
-import type { SavedAddress } from '@/lib/favorites/saved-address-store';
 import { useAppStores } from './use-app-stores';
 import { useLocalizer } from './use-localizer';
 
 interface FavoriteRemoval {
-  removeStation(favorite: FavoriteStation): void;
-  removeAddress(address: SavedAddress): void;
+  removeStation(stationId: string): void;
+  removeAddress(id: string): void;
 }
 
 /** Each function removes the entry at once and offers Undo in a toast. */
@@ -24,9 +22,15 @@ export function useFavoriteRemoval(): FavoriteRemoval {
     }
 
     return {
-      removeStation: ({ stationId, label, name }) =>
-        offerUndo(label ?? name, favoriteStations.removeFavorite(stationId)),
-      removeAddress: ({ id, label }) => offerUndo(label, savedAddresses.removeAddress(id)),
+      removeStation(stationId) {
+        const favorite = favoriteStations.getState().favoritesByStationId.get(stationId);
+        if (!favorite) return;
+        offerUndo(favorite.label ?? favorite.name, favoriteStations.removeFavorite(stationId));
+      },
+      removeAddress(id) {
+        const address = savedAddresses.getState().addresses.find((other) => other.id === id);
+        if (address) offerUndo(address.label, savedAddresses.removeAddress(id));
+      },
     };
   }, [favoriteStations, savedAddresses, toasts, t]);
 }

@@ -1,3 +1,1 @@
-export default function Route() {
-  return null;
-}
+export { FavoritesScreen as default } from '@/components/favorites/favorites-screen';

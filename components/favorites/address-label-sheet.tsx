@@ -44,7 +44,6 @@ export function AddressLabelSheet({
     if (error) return error;
     services.haptics.playImpact();
     onSaved?.();
-    onClose();
     return null;
   }
 

@@ -23,13 +23,15 @@ export function FavoriteStationButton({ stationId }: { stationId: string }): Rea
 
   function toggleFavorite(): void {
     // Read from the store, because a second tap can arrive before the first one has rendered.
-    const favorite = favoriteStations.getState().favoritesByStationId.get(stationId);
+    const wasFavorite = favoriteStations.getState().favoritesByStationId.has(stationId);
     const station = stations.getState().stationsById.get(stationId);
-    if (favorite) removeStation(favorite);
+    if (wasFavorite) removeStation(stationId);
     else if (station) favoriteStations.addFavorite(station);
 
     services.haptics.playImpact();
-    scale.set(withSequence(withTiming(favorite ? 0.85 : 1.25, { duration: 110 }), withSpring(1)));
+    scale.set(
+      withSequence(withTiming(wasFavorite ? 0.85 : 1.25, { duration: 110 }), withSpring(1)),
+    );
   }
 
   return (

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { ConfirmationSheet } from '@/components/ui/confirmation-sheet';
 import { Sheet, SheetHeader } from '@/components/ui/sheet';
 import { useLocalizer } from '@/hooks/use-localizer';
-import { normalizeLabel } from '@/lib/favorites/label';
+import { normalizeLabel, type LabelError } from '@/lib/favorites/label';
 import { LabelForm, type LabelFormProps } from './label-form';
 
 interface LabelSheetProps extends Omit<LabelFormProps, 'initialText' | 'onChangeText'> {
@@ -10,6 +10,7 @@ interface LabelSheetProps extends Omit<LabelFormProps, 'initialText' | 'onChange
   subtitle: string;
   /** The stored label, or an empty string. */
   currentLabel: string;
+  /** Must unmount the sheet. It is also called after a successful `onSubmit`. */
   onClose: () => void;
 }
 
@@ -18,6 +19,7 @@ export function LabelSheet({
   title,
   subtitle,
   currentLabel,
+  onSubmit,
   onClose,
   ...formProps
 }: LabelSheetProps): ReactNode {
@@ -28,6 +30,12 @@ export function LabelSheet({
   function requestClose(): void {
     if (normalizeLabel(draftText) === currentLabel) onClose();
     else setIsConfirmingDiscard(true);
+  }
+
+  function submitText(text: string): LabelError | null {
+    const error = onSubmit(text);
+    if (!error) onClose();
+    return error;
   }
 
   // A swipe has already moved the sheet off screen, so the question replaces it.
@@ -48,7 +56,12 @@ export function LabelSheet({
   return (
     <Sheet onClose={requestClose}>
       <SheetHeader title={title} subtitle={subtitle} onClose={requestClose} />
-      <LabelForm initialText={draftText} onChangeText={setDraftText} {...formProps} />
+      <LabelForm
+        initialText={draftText}
+        onChangeText={setDraftText}
+        onSubmit={submitText}
+        {...formProps}
+      />
     </Sheet>
   );
 }

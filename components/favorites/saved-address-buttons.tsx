@@ -34,7 +34,7 @@ export function SavedAddressButtons({ point, address }: SavedAddressButtonsProps
           className="shrink grow"
           icon="delete-outline"
           label={t('favorites.remove')}
-          onPress={() => removeAddress(savedAddress)}
+          onPress={() => removeAddress(savedAddress.id)}
         />
       )}
       {isLabelSheetOpen && (

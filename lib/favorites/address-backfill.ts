@@ -23,9 +23,9 @@ export function startAddressBackfill(
   { services, device, addressLookup }: AddressBackfillDependencies,
   list: Pick<OrderedList<AddressEntry>, 'getState' | 'subscribe' | 'updateEntry'>,
 ): void {
-  /** Entries that were requested since the last retry, and those that have no address. */
-  const requestedIds = new Set<string>();
   const failedIds = new Set<string>();
+  /** Entries for which the geocoder has no address. They are requested again at the next launch. */
+  const unmatchedIds = new Set<string>();
   let isRequesting = false;
   let cancelRetryTimer: Unsubscribe | undefined;
 
@@ -34,14 +34,16 @@ export function startAddressBackfill(
     if (isRequesting || !isActive || !isConnected) return;
     const entry = list
       .getState()
-      .entries.find(({ id, formatted }) => formatted === '' && !requestedIds.has(id));
+      .entries.find(
+        ({ id, formatted }) => !formatted && !failedIds.has(id) && !unmatchedIds.has(id),
+      );
     if (!entry) return;
 
     isRequesting = true;
-    requestedIds.add(entry.id);
     try {
       const address = await addressLookup.findAddress(entry);
-      if (address) list.updateEntry(entry.id, { formatted: address.title });
+      if (address?.title) list.updateEntry(entry.id, { formatted: address.title });
+      else unmatchedIds.add(entry.id);
     } catch {
       failedIds.add(entry.id);
       cancelRetryTimer?.();
@@ -52,7 +54,6 @@ export function startAddressBackfill(
   }
 
   function retryFailedRequests(): void {
-    for (const id of failedIds) requestedIds.delete(id);
     failedIds.clear();
     void fillNextAddress();
   }

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import { latitudeSchema, longitudeSchema } from '@/lib/geo/coordinate-schemas';
 import type { GeoPoint } from '@/lib/geo/geo-point';
 import type { NetworkStore } from '@/lib/networks/network-store';
@@ -53,7 +54,7 @@ export interface OrderedList<Entry> extends StoreApi<OrderedListState<Entry>> {
   appendEntry(fields: Omit<Entry, 'networkId' | 'sortOrder' | 'createdAt'>): void;
   updateEntry(id: string, changes: Partial<Entry>): void;
   moveEntry(id: string, toIndex: number): void;
-  /** Returns a function that restores the entry at its index. */
+  /** Returns a function that restores the entry at its index, replacing one added since. */
   removeEntry(id: string): UndoRemoval;
 }
 
@@ -86,12 +87,12 @@ export function createOrderedList<Entry extends OrderedEntry>(
     if (state.network !== previous.network) store.setState(deriveState());
   });
 
-  /** Stores the order that `change` returns. A change that returns its argument writes nothing. */
+  /** Stores the order that `change` returns. Writes nothing when no entry changed or moved. */
   function changeEntries(networkId: string, change: (entries: Entry[]) => Entry[]): void {
     void record.update((allEntries) => {
       const entries = selectEntries(allEntries, networkId);
       const changedEntries = change(entries);
-      if (changedEntries === entries) return allEntries;
+      if (shallow(changedEntries, entries)) return allEntries;
       return [
         ...allEntries.filter((entry) => entry.networkId !== networkId),
         ...changedEntries.map(assignSortOrder),
@@ -99,11 +100,8 @@ export function createOrderedList<Entry extends OrderedEntry>(
     });
   }
 
-  function insertEntry(entry: Entry, index: number): void {
-    changeEntries(entry.networkId, (entries) => {
-      if (entries.some((other) => getId(other) === getId(entry))) return entries;
-      return insertAt(entries, index, resolveConflicts?.(entry, entries) ?? entry);
-    });
+  function insertEntry(entries: Entry[], index: number, entry: Entry): Entry[] {
+    return insertAt(entries, index, resolveConflicts?.(entry, entries) ?? entry);
   }
 
   return {
@@ -111,7 +109,11 @@ export function createOrderedList<Entry extends OrderedEntry>(
     appendEntry(fields) {
       const createdAt = services.clock.getNow();
       const entry = { ...fields, networkId: getNetworkId(), sortOrder: 0, createdAt } as Entry;
-      insertEntry(entry, Infinity);
+      changeEntries(entry.networkId, (entries) =>
+        entries.some((other) => getId(other) === getId(entry))
+          ? entries
+          : insertEntry(entries, entries.length, entry),
+      );
     },
     updateEntry: (id, changes) =>
       changeEntries(getNetworkId(), (entries) =>
@@ -135,7 +137,11 @@ export function createOrderedList<Entry extends OrderedEntry>(
           (entry) => getId(entry) !== id || entry.createdAt !== removedEntry.createdAt,
         ),
       );
-      return () => insertEntry(removedEntry, index);
+      return () =>
+        changeEntries(removedEntry.networkId, (entries) => {
+          const otherEntries = entries.filter((entry) => getId(entry) !== id);
+          return insertEntry(otherEntries, index, removedEntry);
+        });
     },
   };
 }

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DiagnosticsRecorder } from '@/lib/diagnostics/diagnostic-event';
-import { getDistanceM, type GeoPoint } from '@/lib/geo/geo-point';
+import { formatCoordinates, getDistanceM, type GeoPoint } from '@/lib/geo/geo-point';
 import type { Address } from '@/lib/geocoding/address-lookup';
 import type { Services } from '@/lib/services';
 import { startAddressBackfill, type AddressBackfillDependencies } from './address-backfill';
@@ -117,6 +117,11 @@ export function createSavedAddressStore(dependencies: Dependencies): SavedAddres
 /** Returns the stored text as Point Sheet takes it; null makes the sheet geocode the point. */
 export function getKnownAddress({ formatted }: SavedAddress): Address | null {
   return formatted === '' ? null : { title: formatted, locality: null };
+}
+
+/** Returns the address text, or the coordinates while there is none. */
+export function describeAddress(address: SavedAddress): string {
+  return address.formatted || formatCoordinates(address);
 }
 
 function getLabels(addresses: readonly SavedAddress[]): string[] {

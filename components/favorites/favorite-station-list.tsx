@@ -1,0 +1,102 @@
+import { memo, useCallback, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { StationRow } from '@/components/stations/station-row';
+import { CardSegment } from '@/components/ui/card';
+import { Tag } from '@/components/ui/tag';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { useAlternativeStationText } from '@/hooks/use-alternative-station';
+import { useDistanceOrigin } from '@/hooks/use-distance-origin';
+import { useLocalizer } from '@/hooks/use-localizer';
+import { useMapNavigation } from '@/hooks/use-map-navigation';
+import { useStationState } from '@/hooks/use-stations';
+import type { FavoriteStation } from '@/lib/favorites/favorite-station-store';
+import { getDistanceM } from '@/lib/geo/geo-point';
+import { LiveList } from './live-list';
+
+export function FavoriteStationList({
+  favorites,
+}: {
+  favorites: readonly FavoriteStation[];
+}): ReactNode {
+  const { t } = useLocalizer();
+  const origin = useDistanceOrigin();
+
+  function describeDistance(favorite: FavoriteStation): string {
+    const distance = origin.formatDistance(getDistanceM(origin.point, favorite));
+    return origin.kind === 'rider' ? distance : t('favorites.station.fromMapCenter', { distance });
+  }
+
+  return (
+    <LiveList
+      data={favorites}
+      keyExtractor={(favorite) => favorite.stationId}
+      renderItem={({ item, index }) => (
+        <CardSegment isFirst={index === 0} isLast={index === favorites.length - 1}>
+          <FavoriteStationRow favorite={item} distanceText={describeDistance(item)} />
+        </CardSegment>
+      )}
+    />
+  );
+}
+
+interface RowProps {
+  favorite: FavoriteStation;
+  distanceText: string;
+}
+
+const FavoriteStationRow = memo(function FavoriteStationRow({
+  favorite,
+  distanceText,
+}: RowProps): ReactNode {
+  const { stationId, lat, lon } = favorite;
+  const { showStation } = useMapNavigation();
+  const isInFeed = useStationState((state) => state.stationsById.has(stationId));
+  const note = useAlternativeStationText(stationId);
+  const openStation = useCallback(
+    () => showStation({ id: stationId, lat, lon }),
+    [showStation, stationId, lat, lon],
+  );
+
+  if (!isInFeed) {
+    return <LastKnownRow favorite={favorite} distanceText={distanceText} onPress={openStation} />;
+  }
+  return (
+    <StationRow
+      stationId={stationId}
+      distanceText={distanceText}
+      note={note}
+      hasStar={false}
+      onPress={openStation}
+    />
+  );
+});
+
+/** A favorite without live data: it has left the feed, or no feed has been received yet. */
+function LastKnownRow({
+  favorite: { label, name },
+  distanceText,
+  onPress,
+}: RowProps & { onPress: () => void }): ReactNode {
+  const { t } = useLocalizer();
+  const hasFeed = useStationState((state) => state.stations.length > 0);
+  const statusText = hasFeed ? t('favorites.station.unavailable') : t('favorites.noCounts');
+
+  return (
+    <Touchable
+      label={[label, name, distanceText, statusText].filter(Boolean).join(', ')}
+      onPress={onPress}
+      className="min-h-16 flex-row flex-wrap content-center items-center gap-x-2 gap-y-1.5 py-2.5 pl-4 pr-3"
+    >
+      <View className="grow basis-[7rem] gap-0.5">
+        <Text variant="row" color={hasFeed ? 'textMuted' : 'text'} numberOfLines={2}>
+          {label ?? name}
+        </Text>
+        <Text variant="secondary" color="textMuted" numberOfLines={2}>
+          {label === null ? distanceText : `${distanceText} · ${name}`}
+        </Text>
+      </View>
+      <Tag label={statusText} color="textMuted" />
+    </Touchable>
+  );
+}
