@@ -1,0 +1,143 @@
+import type { Locator, Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import type { Preview } from '@/dev/preview/preview';
+import type { PreviewSettings } from '@/dev/preview/preview-snapshot';
+import type { PhoneState } from '@/dev/stand-ins/phone-state';
+import type { AppStores } from '@/lib/create-app-stores';
+import type { GeoPoint } from '@/lib/geo/geo-point';
+import { createTouchscreen, type Touchscreen } from './touchscreen';
+
+const IDLE_FRAME_COUNT = 8;
+const IDLE_TIMEOUT_MS = 4000;
+const CONTROL_ROLES = ['button', 'tab', 'radio', 'checkbox', 'switch', 'link'] as const;
+
+/** Runs in the browser, so it can use only its parameters. `argument` must be serializable. */
+type PageFunction<Subject, Argument, Result> = (
+  subject: Subject,
+  argument: Argument,
+) => Result | Promise<Result>;
+
+/** Operates the previewed app. Each action resolves once the screen has stopped changing. */
+export interface AppDriver extends Touchscreen {
+  page: Page;
+  /** Translates into the language of the phone. */
+  t: TFunction;
+  /** Uncaught errors and console errors so far. */
+  errors: string[];
+  /** Locates the topmost control with the accessible name `name`; a string matches exactly. */
+  getControl(name: string | RegExp): Locator;
+  tap(target: string | RegExp | Locator): Promise<void>;
+  /** Waits for feed responses, then for animations to end. */
+  waitForIdle(): Promise<void>;
+  evaluatePreview<Result, Argument = undefined>(
+    callback: PageFunction<Preview, Argument, Result>,
+    argument?: Argument,
+  ): Promise<Result>;
+  evaluateStores<Result, Argument = undefined>(
+    callback: PageFunction<AppStores, Argument, Result>,
+    argument?: Argument,
+  ): Promise<Result>;
+  setPhoneState(changes: Partial<PhoneState>): Promise<void>;
+  setPreviewSettings(changes: Partial<PreviewSettings>): Promise<void>;
+  advanceClock(durationMs: number): Promise<void>;
+  /** Rides at 18 km/h of simulated time until within `stopDistanceM` of `destination`. */
+  rideTo(destination: GeoPoint, stopDistanceM?: number): Promise<void>;
+  openLink(link: string): Promise<void>;
+  restartApp(): Promise<void>;
+  close(): Promise<void>;
+}
+
+/** Resolves after consecutive frames without a DOM change, a scroll or a finite CSS animation. */
+function waitForStableFrames(page: Page): Promise<void> {
+  return page.evaluate(
+    async ({ frameCount, timeoutMs }) => {
+      await document.fonts.ready;
+      const deadline = performance.now() + timeoutMs;
+      let stableCount = 0;
+      const observer = new MutationObserver(() => (stableCount = 0));
+      observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+      while (stableCount < frameCount && performance.now() < deadline) {
+        await new Promise(requestAnimationFrame);
+        const isAnimating = document
+          .getAnimations()
+          .some(
+            ({ playState, effect }) =>
+              playState === 'running' && effect?.getTiming().iterations !== Infinity,
+          );
+        stableCount = isAnimating ? 0 : stableCount + 1;
+      }
+      observer.disconnect();
+    },
+    { frameCount: IDLE_FRAME_COUNT, timeoutMs: IDLE_TIMEOUT_MS },
+  );
+}
+
+export async function createAppDriver(
+  page: Page,
+  t: TFunction,
+  errors: string[],
+): Promise<AppDriver> {
+  const touchscreen = await createTouchscreen(page);
+
+  async function waitForIdle(): Promise<void> {
+    await page.evaluate(() => window.preview?.transport.waitForRequests());
+    await waitForStableFrames(page);
+  }
+
+  async function completeAction<Result>(action: Promise<Result>): Promise<Result> {
+    const result = await action;
+    await waitForIdle();
+    return result;
+  }
+
+  function createEvaluator<Subject>(subjectExpression: string) {
+    return async <Result, Argument>(
+      callback: PageFunction<Subject, Argument, Result>,
+      argument?: Argument,
+    ): Promise<Result> => {
+      const subject = await page.evaluateHandle<Subject>(subjectExpression);
+      // Playwright's type for the callback unboxes handles, which `argument` never contains.
+      return completeAction(subject.evaluate<Result>(callback as never, argument));
+    };
+  }
+
+  function getControl(name: string | RegExp): Locator {
+    return CONTROL_ROLES.map((role) => page.getByRole(role, { name, exact: true }))
+      .reduce((union, locator) => union.or(locator))
+      .last();
+  }
+
+  const evaluatePreview: AppDriver['evaluatePreview'] = createEvaluator('window.preview');
+
+  return {
+    page,
+    t,
+    errors,
+    getControl,
+    waitForIdle,
+    evaluatePreview,
+    evaluateStores: createEvaluator('window.preview.app.getState().stores'),
+    tap(target) {
+      const isName = typeof target === 'string' || target instanceof RegExp;
+      return completeAction((isName ? getControl(target) : target).tap());
+    },
+    longPress: (...parameters) => completeAction(touchscreen.longPress(...parameters)),
+    drag: (...parameters) => completeAction(touchscreen.drag(...parameters)),
+    moveFingers: (...parameters) => completeAction(touchscreen.moveFingers(...parameters)),
+    setPhoneState: (changes) =>
+      evaluatePreview(({ phone }, state) => phone.state.setState(state), changes),
+    setPreviewSettings: (changes) =>
+      evaluatePreview(({ settings }, state) => settings.setState(state), changes),
+    advanceClock: (durationMs) =>
+      evaluatePreview((preview, ms) => preview.advanceClock(ms), durationMs),
+    rideTo: (destination, stopDistanceM = 0) =>
+      evaluatePreview(({ rider }, ride) => rider.rideTo(ride.destination, ride), {
+        destination,
+        stopDistanceM,
+        stepDelayMs: 0,
+      }),
+    openLink: (link) => evaluatePreview(({ phone }, url) => phone.actions.openLink(url), link),
+    restartApp: () => evaluatePreview((preview) => preview.restartApp()),
+    close: () => page.context().close(),
+  };
+}

@@ -1,0 +1,25 @@
+import { BackHandler, TextInput } from 'react-native';
+
+type BackListener = () => boolean | null | undefined;
+
+/** Supplies the React Native APIs that the app needs and react-native-web lacks. */
+export function installBrowserShims(): void {
+  // The Escape key stands in for Android's back button. The most recent listener runs first.
+  const backListeners = new Set<BackListener>();
+  Object.assign(BackHandler, {
+    addEventListener(_eventName: string, listener: BackListener) {
+      backListeners.add(listener);
+      return { remove: () => backListeners.delete(listener) };
+    },
+  });
+  window.addEventListener(
+    'keydown',
+    (event) => {
+      if (event.key === 'Escape') [...backListeners].reverse().some((listener) => listener());
+    },
+    { capture: true },
+  );
+
+  // BottomSheetTextInput calls this on blur.
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+}
