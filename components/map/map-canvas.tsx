@@ -1,6 +1,6 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { MapStyleElement } from 'react-native-maps';
+import type { MapPressEvent, MapStyleElement } from 'react-native-maps';
 import { RiderLayer } from '@/components/position/rider-layer';
 import { useAppStores } from '@/hooks/use-app-stores';
 import { useAppColorScheme } from '@/hooks/use-palette';
@@ -15,6 +15,8 @@ const GOOGLE_MAP_STYLE: MapStyleElement[] = [
 ];
 
 const MAX_PADDING_RATIO = 0.3;
+/** Apple Maps can report a marker's tap again as a map tap, after its double-tap timeout. */
+const DUPLICATE_PRESS_TIMEOUT_MS = 600;
 
 interface MapContentProps {
   onPress: () => void;
@@ -62,6 +64,14 @@ function NativeMap({
   const { MapView } = useMapPrimitives();
   const colorScheme = useAppColorScheme();
   const { isReady, cameraProps } = useMapCamera(height);
+  const { clock } = useAppStores().services;
+  const markerPressedAt = useRef(0);
+
+  function handlePress({ nativeEvent }: MapPressEvent): void {
+    const isDuplicate =
+      Math.abs(clock.getNow() - markerPressedAt.current) < DUPLICATE_PRESS_TIMEOUT_MS;
+    if (nativeEvent.action !== 'marker-press' && !isDuplicate) onPress();
+  }
 
   return (
     <MapView
@@ -77,7 +87,8 @@ function NativeMap({
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
-      onPress={({ nativeEvent }) => nativeEvent.action !== 'marker-press' && onPress()}
+      onMarkerPress={() => (markerPressedAt.current = clock.getNow())}
+      onPress={handlePress}
       onLongPress={({ nativeEvent }) => onLongPress(convertToGeoPoint(nativeEvent.coordinate))}
     >
       <RiderLayer />

@@ -48,7 +48,7 @@ function RecenterButton(): ReactNode {
 
   function handlePress(): void {
     services.haptics.playSelection();
-    camera.cycleMode();
+    camera.recenter();
     if (access !== 'granted') void requestLocation();
     else if (!position.getState().position) {
       toasts.showToast({ message: t('position.locating.title') });

@@ -9,6 +9,7 @@ import {
   useIsOutsideServiceArea,
   useLocationAccess,
 } from '@/hooks/use-rider-state';
+import { getCityName } from '@/lib/networks/city-name';
 import { useLocationRequest } from './use-location-request';
 
 /** The most important condition of the rider's location. Renders nothing when all is well. */
@@ -86,8 +87,9 @@ function ServicesOffBanner(): ReactNode {
 
 function OutsideServiceAreaBanner(): ReactNode {
   const { network, camera } = useAppStores();
-  const { t } = useLocalizer();
-  const { city, name } = useStore(network, (state) => state.network);
+  const { t, language } = useLocalizer();
+  const city = useStore(network, (state) => getCityName(state.network, language));
+  const name = useStore(network, (state) => state.network.name);
   const hasCityBanner = useStore(network, (state) => !!(state.offeredNetwork ?? state.notice));
   const isFollowing = useStore(camera, (state) => state.mode !== 'free');
   if (hasCityBanner) return null;

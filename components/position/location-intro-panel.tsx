@@ -16,8 +16,13 @@ export function useIsLocationIntroVisible(): boolean {
 
 /** Explains the location permission before the system's first prompt. */
 export function LocationIntroPanel(): ReactNode {
-  const { permissions, position } = useAppStores();
+  const { permissions, position, camera } = useAppStores();
   const { t } = useLocalizer();
+
+  function requestPermission(): void {
+    camera.recenter();
+    void permissions.request('foreground');
+  }
 
   return (
     <FloatingCard className="gap-3 rounded-card p-4">
@@ -38,7 +43,7 @@ export function LocationIntroPanel(): ReactNode {
         <Button
           className="shrink grow"
           label={t('position.intro.continue')}
-          onPress={() => permissions.request('foreground')}
+          onPress={requestPermission}
         />
       </ButtonRow>
     </FloatingCard>

@@ -25,6 +25,7 @@ export const CAMERA_ANIMATION_MS = 450;
 /** Exceeds the animation, because Android reports the camera only once it is at rest. */
 export const FOLLOW_INTERVAL_MS = 500;
 const MIN_FOLLOW_DISTANCE_M = 2;
+const MIN_FOLLOW_ZOOM_CHANGE = 0.5;
 const MIN_FOCUS_ZOOM = 15;
 
 export type CameraMode = 'free' | 'northUp' | 'headingUp';
@@ -38,8 +39,11 @@ export interface CameraState {
 }
 
 export interface CameraStore extends StoreApi<CameraState> {
-  /** Steps from free to north-up, then alternates north-up and heading-up. */
-  cycleMode(): void;
+  /**
+   * Steps from free to north-up, then alternates north-up and heading-up. Without a position,
+   * following starts at the first fix.
+   */
+  recenter(): void;
   restoreNorth(): void;
   showCity(): void;
   setFrame(frame: MapFrame): void;
@@ -80,7 +84,7 @@ export function createCameraStore({
   let frame: MapFrame | null = null;
   /** The request to keep in view when the insets change. */
   let focusRequest: FocusRequest | null = null;
-  /** Until the rider takes control, the camera follows them whenever they are near stations. */
+  /** Until a gesture or a selection, the camera follows a rider who is near stations. */
   let isAutomatic = true;
 
   const applyInsets = (camera: Camera): Camera =>
@@ -92,10 +96,10 @@ export function createCameraStore({
     store.setState({ camera, requestedCamera: camera });
   }
 
-  function takeControl(mode: CameraMode): void {
+  function stopFollowing(): void {
     isAutomatic = false;
     focusRequest = null;
-    if (mode !== store.getState().mode) store.setState({ mode });
+    if (store.getState().mode !== 'free') store.setState({ mode: 'free' });
   }
 
   function getFollowCamera(): Camera | null {
@@ -117,7 +121,7 @@ export function createCameraStore({
     const hasChanged =
       getDistanceM(camera.center, target.center) >= MIN_FOLLOW_DISTANCE_M ||
       isRotated(getTurnDeg(camera.headingDeg, target.headingDeg)) ||
-      Math.abs(camera.zoom - target.zoom) > 0.5;
+      Math.abs(camera.zoom - target.zoom) >= MIN_FOLLOW_ZOOM_CHANGE;
     if (hasChanged) moveCamera(target);
   }
 
@@ -160,7 +164,7 @@ export function createCameraStore({
   }
 
   function showCity(): void {
-    takeControl('free');
+    stopFollowing();
     moveCamera(getCityCamera());
   }
 
@@ -180,7 +184,7 @@ export function createCameraStore({
   });
   map.subscribe((state, previous) => {
     if (state.focusRequest !== previous.focusRequest) {
-      takeControl('free');
+      stopFollowing();
       focusRequest = state.focusRequest;
       applyFocusRequest();
     } else if (previous.selection && !state.selection) {
@@ -193,12 +197,12 @@ export function createCameraStore({
     ...store,
     showCity,
     isAnimating: moveTimer.isPending,
-    cycleMode() {
+    recenter() {
       const hasHeading = position.heading.getState().headingDeg !== null;
       const mode = store.getState().mode === 'northUp' && hasHeading ? 'headingUp' : 'northUp';
-      takeControl('free');
-      if (position.getState().position) startFollowing(mode);
-      else isAutomatic = true;
+      focusRequest = null;
+      isAutomatic = position.getState().position === null;
+      if (!isAutomatic) startFollowing(mode);
     },
     restoreNorth() {
       const { mode, camera } = store.getState();
@@ -212,7 +216,7 @@ export function createCameraStore({
     },
     reportGesture() {
       moveTimer.cancel();
-      takeControl('free');
+      stopFollowing();
     },
     reportCamera(camera, { isAtRest }) {
       // An interrupted animation reports a camera that the pending move is about to replace.

@@ -7,6 +7,7 @@ import type { Services, Unsubscribe } from '@/lib/services';
 import type { RecordStorage } from '@/lib/storage/record-storage';
 import type { StoredRecord } from '@/lib/storage/stored-record';
 import { MINUTE_MS, SECOND_MS } from '@/lib/time';
+import { isCoarseFix } from './fix-accuracy';
 import { createHeadingStore, type HeadingStore } from './heading-store';
 import { getLocationAccess, type LocationAccess } from './location-access';
 import { DISMISSED_HINTS_RECORD, type LocationHint } from './location-hints';
@@ -20,7 +21,6 @@ const MAX_APPROXIMATE_FIX_AGE_MS = 20 * MINUTE_MS;
 export const FIX_TIMEOUT_MS = 3 * SECOND_MS;
 export const RECOVERY_INTERVAL_MS = 15 * SECOND_MS;
 const MIN_MOVEMENT_M = 10;
-const MAX_PRECISE_ACCURACY_M = 250;
 
 export interface PositionState {
   /** The latest fix, or null before the first one and without permission. */
@@ -107,8 +107,7 @@ export function createPositionStore({
       position,
       stablePoint: position && stabilizePoint(stablePoint, position),
       isStale: position !== null && !isCurrent,
-      isApproximate:
-        position !== null && (!isPrecise || (position.accuracyM ?? 0) > MAX_PRECISE_ACCURACY_M),
+      isApproximate: position !== null && (!isPrecise || isCoarseFix(position)),
       isLocating: isLocating && isAwaitingFix,
     }));
   }
