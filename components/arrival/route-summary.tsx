@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Text } from '@/components/ui/text';
 import { TintedView } from '@/components/ui/tinted-view';
+import { getCountColor } from '@/constants/count-appearance';
 import { useAppStores } from '@/hooks/use-app-stores';
 import { useDataAgeText } from '@/hooks/use-data-age-text';
 import { useFavoriteStation } from '@/hooks/use-favorite-station';
@@ -81,7 +82,7 @@ export function RouteSummary({ watch, station }: RouteSummaryProps): ReactNode {
 function DockCount({ count }: { count: number }): ReactNode {
   const { t } = useLocalizer();
   const isStale = useStationState((state) => state.isStale);
-  const color = isStale || count === 0 ? 'stale' : 'dock';
+  const color = getCountColor('docks', count, isStale);
 
   return (
     <TintedView color={color} className="max-w-[6rem] items-center rounded-control px-3 py-2">

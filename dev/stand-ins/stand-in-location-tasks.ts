@@ -3,6 +3,7 @@ import type { Geofence, LocationTaskEvent, LocationTasks } from '@/lib/arrival/a
 import { getDistanceM } from '@/lib/geo/geo-point';
 import { SECOND_MS } from '@/lib/time';
 import type { StandIn, StandInContext } from './stand-in';
+import { readPosition } from './stand-in-location';
 
 const UPDATE_INTERVAL_MS = 5 * SECOND_MS;
 
@@ -52,10 +53,8 @@ export function createStandInLocationTasks(
     cancelUpdateTimer?.();
     cancelUpdateTimer = clock.startTimer(UPDATE_INTERVAL_MS, () => {
       scheduleUpdate();
-      const { riderPoint, accuracyM, speedMps, courseDeg } = state.getState();
-      if (!riderPoint || !canLocate()) return;
-      const position = { ...riderPoint, accuracyM, speedMps, courseDeg, timestamp: clock.getNow() };
-      void emitEvent({ type: 'positions', positions: [position] });
+      const position = canLocate() && readPosition(state.getState(), clock.getNow());
+      if (position) void emitEvent({ type: 'positions', positions: [position] });
     });
   }
 

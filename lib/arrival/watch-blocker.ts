@@ -29,8 +29,3 @@ export function findWatchBlocker(
 export function needsSystemSettings(reason: StartFailure): boolean {
   return reason !== 'offline' && reason !== 'declined' && reason !== 'systemRefused';
 }
-
-export function canTrackInBackground(permissions: PermissionState): boolean {
-  const { areServicesEnabled, foreground, background, isPrecise } = permissions;
-  return areServicesEnabled && foreground === 'granted' && background === 'granted' && isPrecise;
-}

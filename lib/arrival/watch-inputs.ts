@@ -1,5 +1,6 @@
 import type { DeviceStore } from '@/lib/device/device-store';
 import type { NetworkStore } from '@/lib/networks/network-store';
+import { getLocationAccess } from '@/lib/permissions/location-access';
 import type { PermissionStore } from '@/lib/permissions/permission-store';
 import type { Position } from '@/lib/position/location-provider';
 import type { PositionStore } from '@/lib/position/position-store';
@@ -7,7 +8,6 @@ import type { Services } from '@/lib/services';
 import { SECOND_MS } from '@/lib/time';
 import type { LocationTaskEvent } from './arrival-services';
 import { isMonitoring } from './arrival-watch';
-import { canTrackInBackground } from './watch-blocker';
 import type { WatchRunner } from './watch-runner';
 
 const TICK_INTERVAL_MS = 5 * SECOND_MS;
@@ -41,7 +41,8 @@ export function connectWatchInputs(
   async function handleTaskEvent(event: LocationTaskEvent): Promise<void> {
     if (event.type === 'positions') {
       const positions = [...event.positions].sort((a, b) => a.timestamp - b.timestamp);
-      positions.slice(-1).forEach((latest) => position.reportPosition(latest));
+      const latest = positions.at(-1);
+      if (latest) position.reportPosition(latest);
       return runner.advanceWatch(
         ...positions.map((fix) => ({ type: 'positionReceived' as const, position: fix })),
       );
@@ -76,7 +77,7 @@ export function connectWatchInputs(
   network.subscribe(() => void runner.advanceWatch());
   device.subscribeToActivation(runner.resumeWatch);
   permissions.subscribe((state) => {
-    if (!canTrackInBackground(state)) void runner.advanceWatch({ type: 'monitoringLost' });
+    if (getLocationAccess(state) !== 'always') void runner.advanceWatch({ type: 'monitoringLost' });
   });
   void runner.resumeWatch();
 }

@@ -9,8 +9,8 @@ import {
 } from './directions-links';
 
 /**
- * Each OS's apps, with the system's maps app first. An app is installed when its `probeUrl`
- * opens; app.config.ts declares these schemes.
+ * The supported apps of each OS. An app is installed when its `probeUrl`
+ * opens.
  */
 const KNOWN_APPS: Record<DeviceInfo['os'], { app: NavigationApp; probeUrl: string | null }[]> = {
   ios: [
@@ -31,6 +31,11 @@ const CHOOSER_APPS: Record<DeviceInfo['os'], [NavigationApp, NavigationApp]> = {
   android: ['google', 'other'],
 };
 
+/** Returns the URL schemes that the native project must declare before the app can query them. */
+export function listProbedSchemes(os: DeviceInfo['os']): string[] {
+  return KNOWN_APPS[os].flatMap(({ probeUrl }) => probeUrl?.split(':')[0] ?? []);
+}
+
 export function listChooserApps(
   os: DeviceInfo['os'],
   installedApps: NavigationApp[],
@@ -44,9 +49,9 @@ export function resolveDefaultApp(
   os: DeviceInfo['os'],
   installedApps: NavigationApp[],
 ): NavigationApp {
-  const candidates = [navApp, ...CHOOSER_APPS[os]];
-  const [app] = candidates.flatMap((candidate) => installedApps.filter((a) => a === candidate));
-  return app ?? CHOOSER_APPS[os][0];
+  const [systemApp, secondApp] = CHOOSER_APPS[os];
+  const candidates = navApp === 'system' ? [systemApp, secondApp] : [navApp, systemApp, secondApp];
+  return candidates.find((app) => installedApps.includes(app)) ?? systemApp;
 }
 
 export interface Directions {
