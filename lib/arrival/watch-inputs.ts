@@ -1,6 +1,6 @@
 import type { DeviceStore } from '@/lib/device/device-store';
 import type { NetworkStore } from '@/lib/networks/network-store';
-import { getLocationAccess } from '@/lib/permissions/location-access';
+import { getLocationAccess } from '@/lib/permissions/get-location-access';
 import type { PermissionStore } from '@/lib/permissions/permission-store';
 import type { Position } from '@/lib/position/location-provider';
 import type { PositionStore } from '@/lib/position/position-store';
