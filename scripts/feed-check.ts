@@ -3,20 +3,12 @@ import { getMedianPoint } from '@/dev/feed-server/median';
 import { axiosFeedTransport } from '@/lib/gbfs/axios-feed-transport';
 import { createFeedClient, type FeedSnapshot } from '@/lib/gbfs/feed-client';
 import { formatCoordinates } from '@/lib/geo/geo-point';
-import type { Clock } from '@/lib/services';
 import { getDataAge } from '@/lib/stations/data-age';
 import { getClosure, getCount, type CountKind } from '@/lib/stations/station';
+import { systemClock } from '@/lib/system-clock';
 
 const USAGE = 'Usage: npm run feed:check -- <discovery URL> [--json]';
 const SAMPLE_COUNT = 3;
-
-const clock: Clock = {
-  getNow: Date.now,
-  startTimer(delayMs, callback) {
-    const timer = setTimeout(callback, delayMs);
-    return () => clearTimeout(timer);
-  },
-};
 
 function describeError(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
@@ -26,7 +18,7 @@ function formatSummary({ stations, updatedAt }: FeedSnapshot): string {
   const sumCounts = (kind: CountKind): number =>
     stations.reduce((sum, station) => sum + getCount(station, kind), 0);
   const closedCount = stations.filter((station) => getClosure(station) !== null).length;
-  const { ageMinutes, isStale } = getDataAge(updatedAt, clock.getNow());
+  const { ageMinutes, isStale } = getDataAge(updatedAt, systemClock.getNow());
   const samples = stations
     .slice(0, SAMPLE_COUNT)
     .map(({ publicCode, name }) => `${name} (${publicCode ?? 'no public code'})`);
@@ -53,7 +45,7 @@ async function checkFeed(): Promise<void> {
   if (discoveryUrl === undefined || positionals.length > 1) throw new Error(USAGE);
 
   const client = createFeedClient({
-    services: { feedTransport: axiosFeedTransport, clock },
+    services: { feedTransport: axiosFeedTransport, clock: systemClock },
     discoveryUrl,
     metadata: {},
     onRecoveredError: (error) => console.error(`Warning: ${describeError(error)}`),

@@ -12,7 +12,7 @@ const ROMAN_NUMERAL = /^(?=..)X{0,3}(?:IX|IV|V?I{0,3})$/;
 const WORD = /(?:L\.L|[\p{L}\p{M}\d·])+/gu;
 const APOSTROPHE = /['’´`]/;
 /** A particle that follows one of these starts a name of its own: "Pg. Colom (Les Rambles)". */
-const NAME_START = /(?:^|[(|,-]|\s\/)\s*$/;
+const NAME_START = /(?:^|[(|,]|\s[/-])\s*$/;
 
 function convertWord(word: string, offset: number, name: string): string {
   if (/\d/.test(word) || ROMAN_NUMERAL.test(word)) return word;
@@ -30,6 +30,5 @@ function convertWord(word: string, offset: number, name: string): string {
 
 /** Converts an all-capitals name to title case and returns any other name unchanged. */
 export function normalizeNameCase(name: string): string {
-  // "Mª" has no uppercase form, so it does not count as lowercase here.
   return name === name.toUpperCase() ? name.replace(WORD, convertWord) : name;
 }
