@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { listCountKinds } from '@/lib/stations/count-kinds';
 import type { Station } from '@/lib/stations/station';
 import type { StationState } from '@/lib/stations/station-store';
 import { useAppStores } from './use-app-stores';
@@ -23,10 +24,6 @@ export function useStationSummary(stationId: string): StationSummary | null {
 }
 
 /** The counts that the selected network can have, in display order. */
-export function useAvailableCountKinds(): ('mechanical' | 'ebikes' | 'docks')[] {
-  return useStationState(({ hasMechanicalBikes, hasEbikes }) => [
-    ...(hasMechanicalBikes ? (['mechanical'] as const) : []),
-    ...(hasEbikes ? (['ebikes'] as const) : []),
-    'docks',
-  ]);
+export function useAvailableCountKinds(): ReturnType<typeof listCountKinds> {
+  return useStationState(listCountKinds);
 }

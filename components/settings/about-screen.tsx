@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Image, View } from 'react-native';
 import { useStore } from 'zustand';
-import appIcon from '@/assets/icon.png';
+import appIcon from '@/assets/images/icon-small.png';
 import { Card } from '@/components/ui/card';
 import { Screen, ScreenScrollView, StackHeader } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';

@@ -53,6 +53,15 @@ export function createPermissionStore({
     isLoaded: false,
   }));
 
+  /**
+   * iOS reports a refused "Always" prompt as undetermined after a relaunch, and Android does not
+   * distinguish a first refusal of notifications from no request.
+   */
+  function resolveRefusal(kind: PermissionKind, status: PermissionStatus): PermissionStatus {
+    const wasRequested = requestedKinds.getState().value.includes(kind);
+    return status === 'undetermined' && wasRequested ? 'denied' : status;
+  }
+
   async function refresh(): Promise<PermissionState> {
     try {
       const [permissions, notifications] = await Promise.all([
@@ -60,13 +69,16 @@ export function createPermissionStore({
         notifier.getPermission(),
         requestedKinds.load(),
       ]);
-      // iOS prompts for "Always" once, and reports that refusal as undetermined after a relaunch.
-      const isBackgroundRefused =
-        permissions.foreground === 'granted' &&
-        permissions.background === 'undetermined' &&
-        requestedKinds.getState().value.includes('background');
-      const background = isBackgroundRefused ? 'denied' : permissions.background;
-      store.setState({ ...permissions, background, notifications, isLoaded: true });
+      store.setState({
+        ...permissions,
+        // "Always" can be requested again once "Allow Once" has lapsed.
+        background:
+          permissions.foreground === 'granted'
+            ? resolveRefusal('background', permissions.background)
+            : permissions.background,
+        notifications: resolveRefusal('notifications', notifications),
+        isLoaded: true,
+      });
     } catch (error) {
       diagnostics.recordError('permissions', error);
     }
