@@ -2,31 +2,20 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { DestinationPin } from '@/components/map/destination-pin';
 import { useMapPrimitives } from '@/components/map/map-primitives';
-import { applyOpacity, TINT_OPACITY } from '@/constants/theme';
 import { useAppStores } from '@/hooks/use-app-stores';
 import { usePalette } from '@/hooks/use-palette';
 import { useSavedAddressAt } from '@/hooks/use-saved-addresses';
-import { useSetting } from '@/hooks/use-setting';
 import { useStationSummary } from '@/hooks/use-stations';
 import { useActiveWatch } from '@/hooks/use-watch';
 import type { ArrivalWatch } from '@/lib/arrival/arrival-watch';
 import { getRouteStationId } from '@/lib/arrival/watch-display';
-import { convertToLatLng, type GeoPoint } from '@/lib/geo/geo-point';
+import { convertToLatLng } from '@/lib/geo/geo-point';
+import { AlertRadiusCircle } from './alert-radius-circle';
 
-/** Map children: the alert radius of the point in Point Sheet, and the shapes of the watch. */
+/** Map children: the destination with its radius, or with the route line after the alert. */
 export function WatchOverlay(): ReactNode {
-  const selection = useStore(useAppStores().map, (state) => state.selection);
-  const [alertRadiusM] = useSetting('alertRadiusM');
   const watch = useActiveWatch();
-
-  return (
-    <>
-      {selection?.kind === 'point' && (
-        <RadiusCircle center={selection.point} radiusM={alertRadiusM} />
-      )}
-      {watch && <WatchShapes watch={watch} />}
-    </>
-  );
+  return watch && <WatchShapes watch={watch} />;
 }
 
 function WatchShapes({ watch }: { watch: ArrivalWatch }): ReactNode {
@@ -37,26 +26,12 @@ function WatchShapes({ watch }: { watch: ArrivalWatch }): ReactNode {
   return (
     <>
       {routeStationId === null ? (
-        <RadiusCircle center={watch} radiusM={watch.radiusM} />
+        <AlertRadiusCircle center={watch} radiusM={watch.radiusM} />
       ) : (
         <RouteLine stationId={routeStationId} />
       )}
       {hasOwnPin && <DestinationPin lat={watch.lat} lon={watch.lon} />}
     </>
-  );
-}
-
-function RadiusCircle({ center, radiusM }: { center: GeoPoint; radiusM: number }): ReactNode {
-  const { Circle } = useMapPrimitives();
-  const palette = usePalette();
-  return (
-    <Circle
-      center={convertToLatLng(center)}
-      radius={radiusM}
-      strokeWidth={1.5}
-      strokeColor={applyOpacity(palette.dock, 0.6)}
-      fillColor={applyOpacity(palette.dock, TINT_OPACITY)}
-    />
   );
 }
 

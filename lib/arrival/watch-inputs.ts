@@ -60,10 +60,21 @@ export function connectWatchInputs(
     return runner.advanceWatch();
   }
 
+  function hasMonitoredWatch(): boolean {
+    const watch = runner.record.getState().value;
+    return watch !== null && isMonitoring(watch);
+  }
+
+  /** A rider who opens the app inside the radius does not wait for the next location update. */
+  async function resumeWatch(): Promise<void> {
+    await runner.resumeWatch();
+    const fix = hasMonitoredWatch() && (await readLatestPosition(dependencies));
+    if (fix) await runner.advanceWatch({ type: 'positionReceived', position: fix });
+  }
+
   /** Covers a phone that has no fix. It has no effect where background timers are frozen. */
   function scheduleTick(): void {
-    const watch = runner.record.getState().value;
-    if (isTickScheduled || !watch || !isMonitoring(watch)) return;
+    if (isTickScheduled || !hasMonitoredWatch()) return;
     isTickScheduled = true;
     services.clock.startTimer(TICK_INTERVAL_MS, () => {
       isTickScheduled = false;
@@ -75,9 +86,9 @@ export function connectWatchInputs(
   services.locationTasks.defineTasks(handleTaskEvent);
   runner.record.subscribe(scheduleTick);
   network.subscribe(() => void runner.advanceWatch());
-  device.subscribeToActivation(runner.resumeWatch);
+  device.subscribeToActivation(resumeWatch);
   permissions.subscribe((state) => {
     if (getLocationAccess(state) !== 'always') void runner.advanceWatch({ type: 'monitoringLost' });
   });
-  void runner.resumeWatch();
+  void resumeWatch();
 }
