@@ -14,6 +14,8 @@ const TRANSFORMED_PACKAGES = [
 const sharedOptions = {
   moduleNameMapper: {
     '\\.css$': '<rootDir>/test/support/empty-module.js',
+    // The entry that Metro uses. Worklets in the CommonJS build capture all of react-native.
+    '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
     '^@/(.*)$': '<rootDir>/$1',
   },
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
@@ -25,6 +27,8 @@ const createPhoneProject = (os) => ({
   displayName: os,
   preset: `jest-expo/${os}`,
   testMatch: ['<rootDir>/test/{acceptance,app,components,hooks,platform,widgets}/**/*.test.ts?(x)'],
+  // A file named *.ios.test.ts or *.android.test.ts runs under that preset only.
+  testPathIgnorePatterns: [`\\.${os === 'ios' ? 'android' : 'ios'}\\.test\\.`],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup-phone-tests.ts'],
 });
 

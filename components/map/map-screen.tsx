@@ -74,9 +74,10 @@ export function MapScreen(): ReactNode {
       {!hasSelection && (
         <View pointerEvents="box-none" className="absolute gap-3" style={PANEL_POSITION}>
           {hasMap && (
-            <View pointerEvents="box-none" className="items-end gap-2 pr-1">
-              <ListButton />
-              <MapControls />
+            <View pointerEvents="box-none" className="items-end pr-1">
+              <MapControls>
+                <ListButton />
+              </MapControls>
             </View>
           )}
           <View onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}>

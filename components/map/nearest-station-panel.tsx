@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StationRow } from '@/components/stations/station-row';
 import { StationRowSkeleton } from '@/components/stations/station-row-skeleton';
@@ -68,6 +68,11 @@ function NearestStationRow({ station, mode }: { station: Station; mode: MapMode 
   const { t, formatAge } = useLocalizer();
   const distance = useOriginDistance(station);
   const staleMinutes = useStationState((state) => (state.isStale ? state.ageMinutes : null));
+  const { lat, lon } = station;
+  const selectStation = useCallback(
+    (id: string) => map.selectStation({ id, lat, lon }),
+    [map, lat, lon],
+  );
 
   const heading = t(`stations.nearest.${mode}`);
   const means = mode === 'docks' ? 'ride' : 'walk';
@@ -83,7 +88,7 @@ function NearestStationRow({ station, mode }: { station: Station; mode: MapMode 
       distanceText={[distance.text, ...travelTexts].join(' · ')}
       spokenDistanceText={[distance.spokenText, ...travelTexts].join(', ')}
       hasArrow={distance.isFromPrecisePosition}
-      onPress={() => map.selectStation(station)}
+      onPress={selectStation}
     />
   );
 }

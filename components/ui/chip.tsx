@@ -27,7 +27,7 @@ export function Chip({ label, icon, color, onPress, isChecked }: ChipProps): Rea
       className="min-h-12 max-w-full justify-center"
     >
       <View
-        className="min-h-10 flex-row items-center gap-1.5 rounded-full border border-separator bg-surface pl-2.5 pr-3.5"
+        className="min-h-10 flex-row items-center gap-1 rounded-full border border-separator bg-surface pl-2.5 pr-3"
         style={isChecked && { backgroundColor: palette[color], borderColor: palette[color] }}
       >
         <Icon
@@ -36,9 +36,10 @@ export function Chip({ label, icon, color, onPress, isChecked }: ChipProps): Rea
           color={isChecked ? 'textInverse' : color}
         />
         <Text
+          variant="label"
           color={isChecked ? 'textInverse' : 'text'}
           numberOfLines={1}
-          className="shrink font-semibold"
+          className="shrink"
         >
           {label}
         </Text>
