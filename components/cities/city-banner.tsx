@@ -7,10 +7,10 @@ import { useLocalizer } from '@/hooks/use-localizer';
 import { getCityName } from '@/lib/networks/city-name';
 import { useCitySwitch } from './use-city-switch';
 
-/** Offers the city that the rider is in, or names the selected one when it may be wrong. */
+/** Offers the city that the rider is in, or names the default city until one is chosen. */
 export function CityBanner(): ReactNode {
   const { network: networkStore } = useAppStores();
-  const { network, offeredNetwork, notice } = useStore(networkStore);
+  const { network, offeredNetwork, hasDefaultCityNotice } = useStore(networkStore);
   const { t, language } = useLocalizer();
   const { requestSwitch, confirmationSheet } = useCitySwitch();
 
@@ -28,26 +28,26 @@ export function CityBanner(): ReactNode {
             spokenLabel: t('cities.offer.switchTo', { city }),
             onPress: () => requestSwitch(offeredNetwork),
           }}
-          onDismiss={networkStore.dismissPrompt}
+          onDismiss={networkStore.dismissOffer}
         />
         {confirmationSheet}
       </>
     );
   }
 
-  if (!notice) return null;
+  if (!hasDefaultCityNotice) return null;
   return (
     <Banner
       icon="location-city"
       color="brand"
       title={t('cities.notice.title', { city: getCityName(network, language) })}
-      message={notice === 'outsideCoverage' ? t('cities.notice.outsideCoverage') : network.name}
+      message={network.name}
       action={{
         label: t('cities.notice.change'),
         spokenLabel: t('cities.notice.changeCity'),
         onPress: () => router.push('/cities'),
       }}
-      onDismiss={networkStore.dismissPrompt}
+      onDismiss={networkStore.dismissNotice}
     />
   );
 }

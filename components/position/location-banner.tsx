@@ -7,7 +7,7 @@ import { useLocalizer } from '@/hooks/use-localizer';
 import {
   useCanShowHint,
   useIsOutsideServiceArea,
-  useLocationAccess,
+  useForegroundAccess,
 } from '@/hooks/use-rider-state';
 import { getCityName } from '@/lib/networks/city-name';
 import { useLocationRequest } from './use-location-request';
@@ -16,7 +16,7 @@ import { useLocationRequest } from './use-location-request';
 export function LocationBanner(): ReactNode {
   const { position, permissions, services } = useAppStores();
   const { t } = useLocalizer();
-  const access = useLocationAccess();
+  const access = useForegroundAccess();
   const isOutsideServiceArea = useIsOutsideServiceArea();
   const isLocating = useStore(position, (state) => state.isLocating);
   const isStale = useStore(position, (state) => state.isStale);
@@ -44,7 +44,6 @@ export function LocationBanner(): ReactNode {
         icon="blur-on"
         color="position"
         title={t('position.approximate.title')}
-        message={t('position.approximate.message')}
         action={{
           label: t('position.approximate.action'),
           spokenLabel: t('common.openSettings'),
@@ -90,7 +89,7 @@ function OutsideServiceAreaBanner(): ReactNode {
   const { t, language } = useLocalizer();
   const city = useStore(network, (state) => getCityName(state.network, language));
   const name = useStore(network, (state) => state.network.name);
-  const hasCityBanner = useStore(network, (state) => !!(state.offeredNetwork ?? state.notice));
+  const hasCityBanner = useStore(network, (state) => state.offeredNetwork !== null);
   const isFollowing = useStore(camera, (state) => state.mode !== 'free');
   if (hasCityBanner) return null;
 

@@ -11,34 +11,33 @@ import { findCoveringNetwork, findNetworkById } from './find-networks';
 const selectionSchema = v.object({
   /** Null until the first position or the rider chooses a network. */
   networkId: v.nullable(v.string()),
-  /** The areas for which the rider has already been offered another city. */
-  promptedAreas: v.fallback(v.array(v.string()), []),
+  /** Networks that have been offered and that the rider has not selected since. */
+  offeredNetworkIds: v.fallback(v.array(v.string()), []),
+  isNoticeDismissed: v.fallback(v.boolean(), false),
 });
 
 const SELECTION_RECORD: RecordDefinition<v.InferOutput<typeof selectionSchema>> = {
   key: 'network',
   version: 1,
-  defaultValue: { networkId: null, promptedAreas: [] },
+  defaultValue: { networkId: null, offeredNetworkIds: [], isNoticeDismissed: false },
   parseData: createValueParser(selectionSchema),
 };
-
-export type CityNotice = 'noPosition' | 'outsideCoverage';
 
 export interface NetworkState {
   /** The selected network; `DEFAULT_NETWORK` until the stored selection has loaded. */
   network: Network;
   /** Another network, in whose city the rider is. Offered during one run of the app. */
   offeredNetwork: Network | null;
-  /** Why the selected city may be the wrong one, until the rider chooses or dismisses. */
-  notice: CityNotice | null;
+  /** True while neither a position nor the rider has chosen a city, unless dismissed. */
+  hasDefaultCityNotice: boolean;
 }
 
 export interface NetworkStore extends StoreApi<NetworkState> {
   /** Resolves once the stored selection has been read. Never rejects. */
   load(): Promise<void>;
   selectNetwork(network: Network): void;
-  /** Dismisses the offer or the notice. */
-  dismissPrompt(): void;
+  dismissOffer(): void;
+  dismissNotice(): void;
 }
 
 interface Dependencies {
@@ -52,69 +51,56 @@ export function createNetworkStore({ records, device, position }: Dependencies):
   const store = createStore<NetworkState>(() => ({
     network: DEFAULT_NETWORK,
     offeredNetwork: null,
-    notice: null,
+    hasDefaultCityNotice: false,
   }));
   /** The network whose offer started in this run, and has been neither accepted nor dismissed. */
   let openOffer: Network | null = null;
 
-  function locateRider(): Network | CityNotice {
+  function findLocalNetwork(): Network | null {
     const point = position.getState().position;
-    return point ? (findCoveringNetwork(point) ?? 'outsideCoverage') : 'noPosition';
+    return point && findCoveringNetwork(point);
   }
 
-  /** Records that the rider's area needs no further prompt, and stores `networkId` if given. */
-  function markAreaPrompted(networkId?: string): void {
-    const area = locateRider();
-    const areaId = typeof area === 'string' ? area : area.id;
+  function selectNetwork({ id: networkId }: Network): void {
+    // Choosing another city answers the offer of the local one in advance.
+    const localNetworkId = findLocalNetwork()?.id ?? networkId;
+    openOffer = null;
+    void selection.update((current) => {
+      const offeredNetworkIds = new Set(current.offeredNetworkIds).add(localNetworkId);
+      offeredNetworkIds.delete(networkId);
+      return { ...current, networkId, offeredNetworkIds: [...offeredNetworkIds] };
+    });
+  }
+
+  function startOffer(network: Network): void {
+    openOffer = network;
     void selection.update((current) => ({
-      networkId: networkId ?? current.networkId,
-      // A city that the rider has chosen is offered again on a later visit.
-      promptedAreas: [...new Set([...current.promptedAreas, areaId])].filter(
-        (id) => id !== networkId,
-      ),
+      ...current,
+      offeredNetworkIds: [...current.offeredNetworkIds, network.id],
     }));
   }
 
-  function getNotice(area: Network | CityNotice): CityNotice | null {
-    const { networkId, promptedAreas } = selection.getState().value;
-    if (typeof area !== 'string' || promptedAreas.includes(area)) return null;
-    // Every launch starts without a position, which says nothing against an earlier choice.
-    return area === 'noPosition' && networkId !== null ? null : area;
-  }
-
-  /** Each branch that updates `selection` returns, because the update calls this function again. */
+  /** A branch that updates `selection` causes another call, which publishes the state. */
   function updateState(): void {
     const { value, isLoaded } = selection.getState();
     const network = findNetworkById(value.networkId) ?? DEFAULT_NETWORK;
-    if (!isLoaded) {
-      if (network !== store.getState().network) store.setState({ network });
-      return;
+    const localNetwork = findLocalNetwork();
+    const isUnselected = isLoaded && value.networkId === null;
+    const isInOtherCity = isLoaded && localNetwork !== null && localNetwork !== network;
+    const isOfferDue = isInOtherCity && !value.offeredNetworkIds.includes(localNetwork.id);
+
+    if (isUnselected && position.getState().position) {
+      selectNetwork(localNetwork ?? DEFAULT_NETWORK);
+    } else if (isOfferDue && device.getState().isActive) {
+      startOffer(localNetwork);
+    } else {
+      const state = {
+        network,
+        offeredNetwork: openOffer === localNetwork ? openOffer : null,
+        hasDefaultCityNotice: isUnselected && !value.isNoticeDismissed,
+      };
+      if (!shallow(state, store.getState())) store.setState(state);
     }
-
-    const area = locateRider();
-    const localNetwork = typeof area === 'string' ? null : area;
-    if (value.networkId === null && area !== 'noPosition') {
-      const networkId = (localNetwork ?? DEFAULT_NETWORK).id;
-      void selection.update((current) => ({ ...current, networkId }));
-      return;
-    }
-
-    const otherNetwork = localNetwork === network ? null : localNetwork;
-    const isOfferDue = otherNetwork && !value.promptedAreas.includes(otherNetwork.id);
-    if (isOfferDue && device.getState().isActive) {
-      openOffer = otherNetwork;
-      markAreaPrompted();
-      return;
-    }
-
-    const offeredNetwork = openOffer === otherNetwork ? openOffer : null;
-    const state = { network, offeredNetwork, notice: getNotice(area) };
-    if (!shallow(state, store.getState())) store.setState(state);
-  }
-
-  function answerPrompt(networkId?: string): void {
-    openOffer = null;
-    markAreaPrompted(networkId);
   }
 
   selection.subscribe(updateState);
@@ -128,7 +114,13 @@ export function createNetworkStore({ records, device, position }: Dependencies):
     async load() {
       await selection.load();
     },
-    selectNetwork: ({ id }) => answerPrompt(id),
-    dismissPrompt: () => answerPrompt(),
+    selectNetwork,
+    dismissOffer() {
+      openOffer = null;
+      updateState();
+    },
+    dismissNotice() {
+      void selection.update((current) => ({ ...current, isNoticeDismissed: true }));
+    },
   };
 }

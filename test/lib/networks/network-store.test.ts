@@ -30,25 +30,32 @@ async function createBarcelonaPhone() {
 describe('first position', () => {
   test('selects the network whose center is within 50 km, without a prompt', async () => {
     const network = await launchAt(createTestPhone(), offsetPoint(PARIS.center, 49_000, 0));
-    expect(network.getState()).toEqual({ network: PARIS, offeredNetwork: null, notice: null });
+    expect(network.getState()).toEqual({
+      network: PARIS,
+      offeredNetwork: null,
+      hasDefaultCityNotice: false,
+    });
   });
 
-  test('selects Barcelona with a notice when every center is farther', async () => {
+  test('selects Barcelona when every center is farther', async () => {
     const network = await launchAt(createTestPhone(), offsetPoint(PARIS.center, 51_000, 0));
     expect(network.getState()).toMatchObject({
       network: DEFAULT_NETWORK,
-      notice: 'outsideCoverage',
+      hasDefaultCityNotice: false,
     });
   });
 
   test('is awaited with a notice', async () => {
     const network = await launchAt(createTestPhone(), null);
-    expect(network.getState()).toMatchObject({ network: DEFAULT_NETWORK, notice: 'noPosition' });
+    expect(network.getState()).toMatchObject({
+      network: DEFAULT_NETWORK,
+      hasDefaultCityNotice: true,
+    });
   });
 
   test('still selects the network when it arrives in a later run', async () => {
     const phone = createTestPhone();
-    (await launchAt(phone, null)).dismissPrompt();
+    (await launchAt(phone, null)).dismissNotice();
     await flushPromises();
 
     expect((await launchAt(phone, OSLO.center)).getState().network).toBe(OSLO);
@@ -79,7 +86,11 @@ describe('later runs', () => {
     await launchAt(phone, PARIS.center);
 
     const network = await launchAt(phone, null);
-    expect(network.getState()).toEqual({ network: PARIS, offeredNetwork: null, notice: null });
+    expect(network.getState()).toEqual({
+      network: PARIS,
+      offeredNetwork: null,
+      hasDefaultCityNotice: false,
+    });
   });
 
   test('offer another city instead of switching to it', async () => {
@@ -124,15 +135,19 @@ describe('later runs', () => {
   test('do not offer the city that the rider is in and has just deselected', async () => {
     const network = await launchAt(createTestPhone(), DEFAULT_NETWORK.center);
     network.selectNetwork(OSLO);
-    expect(network.getState()).toEqual({ network: OSLO, offeredNetwork: null, notice: null });
+    expect(network.getState()).toEqual({
+      network: OSLO,
+      offeredNetwork: null,
+      hasDefaultCityNotice: false,
+    });
   });
 
   test('do not repeat a dismissed notice', async () => {
     const phone = createTestPhone();
-    (await launchAt(phone, UNCOVERED_POINT)).dismissPrompt();
+    (await launchAt(phone, null)).dismissNotice();
     await flushPromises();
 
-    expect((await launchAt(phone, UNCOVERED_POINT)).getState().notice).toBeNull();
+    expect((await launchAt(phone, null)).getState().hasDefaultCityNotice).toBe(false);
   });
 
   test('fall back to Barcelona when the stored network is no longer bundled', async () => {
