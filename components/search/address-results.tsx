@@ -93,8 +93,8 @@ function AddressRows({ matches, onSelect }: AddressRowsProps): ReactNode {
 
 function AddressSkeleton(): ReactNode {
   return (
-    <Skeleton>
-      <Card>
+    <Card>
+      <Skeleton>
         <View className="min-h-[60px] flex-row items-center gap-3 px-3.5">
           <SkeletonShape className="h-9 w-9" />
           <View className="flex-1 gap-2">
@@ -102,8 +102,8 @@ function AddressSkeleton(): ReactNode {
             <SkeletonShape className="h-3 w-2/5" />
           </View>
         </View>
-      </Card>
-    </Skeleton>
+      </Skeleton>
+    </Card>
   );
 }
 

@@ -1,5 +1,5 @@
-import { createContext, use, type ReactElement, type ReactNode } from 'react';
-import { LayoutAnimation, View, type CellRendererProps } from 'react-native';
+import { createContext, use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { FlatList, LayoutAnimation, View, type CellRendererProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SwipeListView } from 'react-native-swipe-list-view';
@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { CardSegment } from '@/components/ui/card';
 import { useAppStores } from '@/hooks/use-app-stores';
 import type { SearchHistoryEntry } from '@/lib/search/search-history-store';
+import type { SearchSession } from '@/lib/search/search-session';
 import { RecentHeader } from './recent-header';
 import { DELETE_BUTTON_WIDTH, RecentDeleteButton, RecentRow } from './recent-row';
 
@@ -17,6 +18,7 @@ const SWIPE_START_DISTANCE = 10;
 const EntryCountContext = createContext(0);
 
 interface RecentListProps {
+  session: SearchSession;
   hasAddressesOnly: boolean;
   /** Scrolls with the list, above it. */
   header: ReactNode;
@@ -25,6 +27,7 @@ interface RecentListProps {
 }
 
 export function RecentList({
+  session,
   hasAddressesOnly,
   header,
   emptyState,
@@ -36,6 +39,17 @@ export function RecentList({
   const entries = useStore(searchHistory, (state) => state.entries).filter(
     ({ kind }) => kind === 'address' || !hasAddressesOnly,
   );
+  const listRef = useRef<FlatList<SearchHistoryEntry>>(null);
+
+  // Results are at the top, which is off screen after scrolling through Recent.
+  useEffect(
+    () =>
+      session.subscribe((state, previous) => {
+        if (state.query === previous.query) return;
+        listRef.current?.scrollToOffset({ offset: 0, animated: false });
+      }),
+    [session],
+  );
 
   function deleteEntry({ id }: SearchHistoryEntry): void {
     if (!isMotionReduced) LayoutAnimation.configureNext(LayoutAnimation.Presets.easeInEaseOut);
@@ -46,12 +60,17 @@ export function RecentList({
   return (
     <EntryCountContext value={entries.length}>
       <SwipeListView
+        // The library declares a SwipeListView here and passes its FlatList.
+        listViewRef={(list) => {
+          listRef.current = list instanceof FlatList ? list : null;
+        }}
         data={entries}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
+        renderItem={({ item }, rowsById) => (
           <RecentRow
             entry={item}
-            onPress={() => onSelect(item)}
+            // A tap on an open row only closes it.
+            onPress={() => rowsById[item.id]?.isOpen || onSelect(item)}
             onDelete={() => deleteEntry(item)}
           />
         )}

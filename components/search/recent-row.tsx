@@ -9,7 +9,8 @@ import { useLocalizer } from '@/hooks/use-localizer';
 import { useStationState } from '@/hooks/use-stations';
 import type { SearchHistoryEntry } from '@/lib/search/search-history-store';
 
-export const DELETE_BUTTON_WIDTH = 84;
+/** An open row hides its icon and keeps its text readable. */
+export const DELETE_BUTTON_WIDTH = 56;
 
 interface RecentRowProps {
   entry: SearchHistoryEntry;

@@ -31,6 +31,7 @@ export function SearchScreen(): ReactNode {
         onCancel={router.back}
       />
       <RecentList
+        session={session}
         hasAddressesOnly={isSavingAddress}
         header={
           isSavingAddress ? (

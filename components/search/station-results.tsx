@@ -125,11 +125,11 @@ function NoStationResults(): ReactNode {
     );
   }
   return (
-    <Skeleton>
-      <Card>
+    <Card>
+      <Skeleton>
         <StationRowSkeleton />
         <StationRowSkeleton />
-      </Card>
-    </Skeleton>
+      </Skeleton>
+    </Card>
   );
 }
