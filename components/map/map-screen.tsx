@@ -15,7 +15,7 @@ import { MapPanel } from './map-panel';
 import { MapPrimitivesContext } from './map-primitives';
 import { MapTopBar } from './map-top-bar';
 import { MapUnavailable } from './map-unavailable';
-import { SelectedPointPin } from './selected-point-pin';
+import { SelectedPointOverlay } from './selected-point-overlay';
 import { SelectionSheet } from './selection-sheet';
 import { ListButton } from './list-button';
 import { StationMarkers } from './station-markers';
@@ -54,7 +54,7 @@ export function MapScreen(): ReactNode {
           onLongPress={dropPin}
         >
           <WatchOverlay />
-          <SelectedPointPin />
+          <SelectedPointOverlay />
           <SavedAddressPins />
           <StationMarkers />
         </MapCanvas>
