@@ -5,10 +5,12 @@ import type { PreviewSettings } from '@/dev/preview/preview-snapshot';
 import type { PhoneState } from '@/dev/stand-ins/phone-state';
 import type { AppStores } from '@/lib/create-app-stores';
 import type { GeoPoint } from '@/lib/geo/geo-point';
-import { createTouchscreen, type Touchscreen } from './touchscreen';
+import { createTouchscreen, type ScreenPoint, type Touchscreen } from './touchscreen';
 
 const IDLE_FRAME_COUNT = 8;
 const IDLE_TIMEOUT_MS = 4000;
+/** Chromium redirects a touch to a tappable element within about this distance. */
+const TOUCH_CLEARANCE_DP = 12;
 const CONTROL_ROLES = ['button', 'tab', 'radio', 'checkbox', 'switch', 'link'] as const;
 
 /** Runs in the browser, so it can use only its parameters. `argument` must be serializable. */
@@ -27,6 +29,8 @@ export interface AppDriver extends Touchscreen {
   /** Locates the topmost control with the accessible name `name`; a string matches exactly. */
   getControl(name: string | RegExp): Locator;
   tap(target: string | RegExp | Locator): Promise<void>;
+  /** Returns the first point at or below `start` where no marker or control covers the map. */
+  findEmptyMapPoint(start: ScreenPoint): Promise<ScreenPoint>;
   /** Waits for feed responses, then for animations to end. */
   waitForIdle(): Promise<void>;
   evaluatePreview<Result, Argument = undefined>(
@@ -72,6 +76,21 @@ function waitForStableFrames(page: Page): Promise<void> {
   );
 }
 
+function findEmptyMapPoint(page: Page, start: ScreenPoint): Promise<ScreenPoint> {
+  return page.evaluate(
+    ({ x, y: startY, clearance }) => {
+      for (let y = startY; y < window.innerHeight; y += clearance) {
+        const isEmpty = [-clearance, 0, clearance].every((dx, _, offsets) =>
+          offsets.every((dy) => document.elementFromPoint(x + dx, y + dy)?.tagName === 'CANVAS'),
+        );
+        if (isEmpty) return { x, y };
+      }
+      throw new Error(`The map is covered at x ${x} from y ${startY} down`);
+    },
+    { ...start, clearance: TOUCH_CLEARANCE_DP },
+  );
+}
+
 export async function createAppDriver(
   page: Page,
   t: TFunction,
@@ -114,6 +133,7 @@ export async function createAppDriver(
     t,
     errors,
     getControl,
+    findEmptyMapPoint: (start) => findEmptyMapPoint(page, start),
     waitForIdle,
     evaluatePreview,
     evaluateStores: createEvaluator('window.preview.app.getState().stores'),

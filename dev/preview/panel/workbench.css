@@ -94,7 +94,7 @@
   width: 140px;
 }
 
-.control-panel :is(button, select, input:not([type]), output) {
+.control-panel :where(button, select, input:not([type]), output) {
   box-sizing: border-box;
   min-height: 28px;
   padding: 5px 8px;

@@ -37,6 +37,11 @@ html[data-os] :is([dir='auto'], input, textarea) {
   font-family: var(--system-font);
 }
 
+/* The navigation theme sets its own font stack inline. */
+html[data-os] [style*='system-ui'] {
+  font-family: var(--system-font) !important;
+}
+
 /* A phone draws no focus ring around a text field and no permanent scrollbar. */
 html[data-os] :is(input, textarea) {
   outline: none;
