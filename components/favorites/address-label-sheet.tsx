@@ -3,6 +3,7 @@ import { useAppStores } from '@/hooks/use-app-stores';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { useSavedAddressAt } from '@/hooks/use-saved-addresses';
 import type { LabelError } from '@/lib/favorites/label';
+import type { SavedAddress } from '@/lib/favorites/saved-address-store';
 import { formatCoordinates, type GeoPoint } from '@/lib/geo/geo-point';
 import type { Address } from '@/lib/geocoding/address-lookup';
 import { LabelSheet } from './label-sheet';
@@ -17,6 +18,8 @@ interface AddressLabelSheetProps {
   point: GeoPoint;
   /** Null while `point` has not been geocoded. */
   address: Address | null;
+  /** The address to rename, where the caller knows it. Defaults to the one saved at `point`. */
+  renamedAddress?: SavedAddress;
   /** Must unmount the sheet. It is called after `onSaved` too. */
   onClose: () => void;
   onSaved?: () => void;
@@ -26,12 +29,14 @@ interface AddressLabelSheetProps {
 export function AddressLabelSheet({
   point,
   address,
+  renamedAddress,
   onClose,
   onSaved,
 }: AddressLabelSheetProps): ReactNode {
   const { services, savedAddresses } = useAppStores();
   const { t } = useLocalizer();
-  const savedAddress = useSavedAddressAt(point);
+  const addressAtPoint = useSavedAddressAt(point);
+  const savedAddress = renamedAddress ?? addressAtPoint;
   const unusedSuggestions = SUGGESTIONS.map(({ labelKey, icon }) => ({
     label: t(labelKey),
     icon,

@@ -6,12 +6,12 @@ import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useAlternativeStationText } from '@/hooks/use-alternative-station';
-import { useDistanceOrigin } from '@/hooks/use-distance-origin';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { useMapNavigation } from '@/hooks/use-map-navigation';
+import { useOriginDistance } from '@/hooks/use-origin-distance';
 import { useStationState } from '@/hooks/use-stations';
 import type { FavoriteStation } from '@/lib/favorites/favorite-station-store';
-import { getDistanceM } from '@/lib/geo/geo-point';
+import { CountsBanner } from './counts-banner';
 import { LiveList } from './live-list';
 
 export function FavoriteStationList({
@@ -19,39 +19,29 @@ export function FavoriteStationList({
 }: {
   favorites: readonly FavoriteStation[];
 }): ReactNode {
-  const { t } = useLocalizer();
-  const origin = useDistanceOrigin();
-
-  function describeDistance(favorite: FavoriteStation): string {
-    const distance = origin.formatDistance(getDistanceM(origin.point, favorite));
-    return origin.kind === 'rider' ? distance : t('favorites.station.fromMapCenter', { distance });
-  }
-
   return (
     <LiveList
       data={favorites}
+      banners={<CountsBanner />}
       keyExtractor={(favorite) => favorite.stationId}
       renderItem={({ item, index }) => (
         <CardSegment isFirst={index === 0} isLast={index === favorites.length - 1}>
-          <FavoriteStationRow favorite={item} distanceText={describeDistance(item)} />
+          <FavoriteStationRow favorite={item} />
         </CardSegment>
       )}
     />
   );
 }
 
-interface RowProps {
-  favorite: FavoriteStation;
-  distanceText: string;
-}
-
 const FavoriteStationRow = memo(function FavoriteStationRow({
   favorite,
-  distanceText,
-}: RowProps): ReactNode {
+}: {
+  favorite: FavoriteStation;
+}): ReactNode {
   const { stationId, lat, lon } = favorite;
   const { showStation } = useMapNavigation();
   const isInFeed = useStationState((state) => state.stationsById.has(stationId));
+  const distanceText = useOriginDistance(favorite).text;
   const note = useAlternativeStationText(stationId);
   const openStation = useCallback(
     () => showStation({ id: stationId, lat, lon }),
@@ -77,7 +67,11 @@ function LastKnownRow({
   favorite: { label, name },
   distanceText,
   onPress,
-}: RowProps & { onPress: () => void }): ReactNode {
+}: {
+  favorite: FavoriteStation;
+  distanceText: string;
+  onPress: () => void;
+}): ReactNode {
   const { t } = useLocalizer();
   const hasFeed = useStationState((state) => state.stations.length > 0);
   const statusText = hasFeed ? t('favorites.station.unavailable') : t('favorites.noCounts');

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { FlatList, View, type FlatListProps } from 'react-native';
-import { OfflineBanner } from '@/components/stations/offline-banner';
 import { StationRefreshControl } from '@/components/stations/station-refresh-control';
 import { Text } from '@/components/ui/text';
 import { useDataAgeText } from '@/hooks/use-data-age-text';
@@ -12,13 +11,12 @@ interface LiveListProps<Item> extends Pick<
   FlatListProps<Item>,
   'data' | 'keyExtractor' | 'renderItem'
 > {
-  /** Shown above the rows, under the offline banner. */
-  notice?: ReactNode;
+  banners: ReactNode;
   footer?: ReactNode;
 }
 
-/** A list whose rows show live counts, with pull to refresh, the offline banner and the data age. */
-export function LiveList<Item>({ notice, footer, ...listProps }: LiveListProps<Item>): ReactNode {
+/** A list whose rows show live counts, with pull to refresh and the data age. */
+export function LiveList<Item>({ banners, footer, ...listProps }: LiveListProps<Item>): ReactNode {
   return (
     <FlatList
       {...listProps}
@@ -26,9 +24,8 @@ export function LiveList<Item>({ notice, footer, ...listProps }: LiveListProps<I
       refreshControl={<StationRefreshControl />}
       ListHeaderComponent={
         <View className="gap-3">
-          <OfflineBanner isFloating={false} />
-          {notice}
-          {/* Adds a gap under the banners, and takes no space when neither renders. */}
+          {banners}
+          {/* Adds a gap under the banners, and takes no space when none renders. */}
           <View />
         </View>
       }

@@ -36,6 +36,7 @@ export function SavedAddressEditor({
         <AddressLabelSheet
           point={renamedAddress}
           address={null}
+          renamedAddress={renamedAddress}
           onClose={() => setRenamedId(null)}
         />
       )}

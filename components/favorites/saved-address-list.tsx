@@ -4,13 +4,16 @@ import { WatchBlockerNotice } from '@/components/arrival/watch-blocker-notice';
 import { Button } from '@/components/ui/button';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { useMonitoredAddressId } from '@/hooks/use-monitored-address';
+import { useWatchBlocker } from '@/hooks/use-watch';
 import type { SavedAddress } from '@/lib/favorites/saved-address-store';
+import { CountsBanner } from './counts-banner';
 import { navigateToAddressSearch } from './favorites-placeholders';
 import { LiveList } from './live-list';
 import { SavedAddressCard } from './saved-address-card';
 
 export function SavedAddressList({ addresses }: { addresses: readonly SavedAddress[] }): ReactNode {
   const { t } = useLocalizer();
+  const blocker = useWatchBlocker();
   const monitoredId = useMonitoredAddressId();
 
   return (
@@ -22,7 +25,13 @@ export function SavedAddressList({ addresses }: { addresses: readonly SavedAddre
           <SavedAddressCard address={item} isMonitored={item.id === monitoredId} />
         </View>
       )}
-      notice={<WatchBlockerNotice />}
+      banners={
+        <>
+          {/* The notice already says that the phone is offline. */}
+          {blocker !== 'offline' && <CountsBanner />}
+          <WatchBlockerNotice />
+        </>
+      }
       footer={
         <Button
           variant="secondary"

@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { MARKER_LAYERS } from '@/components/map/marker-layers';
 import { ViewMarker } from '@/components/map/view-marker';
 import { Icon } from '@/components/ui/icon';
@@ -21,15 +22,24 @@ const CHARACTER_WIDTH = 12;
 
 /** Map children: a labelled pin for each saved address. */
 export function SavedAddressPins(): ReactNode {
-  return useSavedAddresses().map((address) => (
-    <SavedAddressPin key={address.id} address={address} />
+  const { map, savedAddresses } = useAppStores();
+  const addresses = useSavedAddresses();
+  const selectedPoint = useStore(map, ({ selection }) =>
+    selection?.kind === 'point' ? selection.point : null,
+  );
+  const selectedId = selectedPoint && savedAddresses.findAt(selectedPoint)?.id;
+
+  return addresses.map((address) => (
+    <SavedAddressPin key={address.id} address={address} isSelected={address.id === selectedId} />
   ));
 }
 
 const SavedAddressPin = memo(function SavedAddressPin({
   address,
+  isSelected,
 }: {
   address: SavedAddress;
+  isSelected: boolean;
 }): ReactNode {
   const { map } = useAppStores();
   const { t } = useLocalizer();
@@ -45,7 +55,7 @@ const SavedAddressPin = memo(function SavedAddressPin({
       height={HEIGHT}
       anchorY={1}
       contentKey={`${palette.text}/${label}`}
-      zIndex={MARKER_LAYERS.savedAddress}
+      zIndex={isSelected ? MARKER_LAYERS.pin : MARKER_LAYERS.savedAddress}
       label={t('favorites.address.pin', { label })}
       onPress={() => map.selectPoint(address, getKnownAddress(address))}
     >
