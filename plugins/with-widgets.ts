@@ -11,7 +11,7 @@ import es from '../lib/i18n/locales/es/widgets.json';
 import fr from '../lib/i18n/locales/fr/widgets.json';
 import { MINUTE_MS } from '../lib/time';
 import { buildWidgetScript, SCRIPT_GLOBAL_NAME } from './widget-script';
-import { withAndroidResource } from './with-android-resource';
+import { withAndroidStrings } from './with-android-resource';
 
 const TARGET_DIRECTORY = 'targets/widget';
 
@@ -34,17 +34,6 @@ function getGalleryStrings(language: Language): Record<string, string> {
   const { gallery } = { en, es, ca, fr }[language];
   return { widget_name: gallery.name, widget_description: gallery.description };
 }
-
-const withAndroidGalleryStrings: ConfigPlugin = (config) => {
-  for (const language of LANGUAGES) {
-    const strings = Object.entries(getGalleryStrings(language));
-    config = withAndroidResource(config, {
-      filePath: `${language === 'en' ? 'values' : `values-${language}`}/widget_strings.xml`,
-      xml: { resources: { string: strings.map(([name, text]) => ({ $: { name }, _: text })) } },
-    });
-  }
-  return config;
-};
 
 function buildStringCatalog(): string {
   const strings = Object.keys(getGalleryStrings('en')).map((name) => {
@@ -92,7 +81,7 @@ const withGeneratedTargetFiles: ConfigPlugin = (config) =>
 const withWidgets: ConfigPlugin = (config) =>
   withPlugins(config, [
     ['react-native-android-widget', { widgets: [ANDROID_WIDGET] }],
-    withAndroidGalleryStrings,
+    [withAndroidStrings, { fileName: 'widget_strings.xml', getStrings: getGalleryStrings }],
     withGeneratedTargetFiles,
     '@bacons/apple-targets',
   ]);

@@ -60,15 +60,27 @@ function renderFlex(props: FlexWidgetProps, onClick: ClickHandler): ReactNode {
   );
 }
 
-function renderText({ text, style = {}, maxLines }: TextWidgetProps): ReactNode {
-  const truncation: CSSProperties =
-    maxLines === 1
-      ? { whiteSpace: 'nowrap', textOverflow: 'ellipsis' }
-      : { display: '-webkit-box', WebkitBoxOrient: 'vertical', WebkitLineClamp: maxLines };
+/** CSS has no middle ellipsis, so the last word is a separate item that does not shrink. */
+function renderLine({ text, truncate }: TextWidgetProps): ReactNode {
+  const tailIndex =
+    truncate === 'MIDDLE' && text.includes(' ') ? text.lastIndexOf(' ') : text.length;
+  return (
+    <span style={{ display: 'flex', whiteSpace: 'pre' }}>
+      <span style={{ overflow: 'hidden', textOverflow: 'ellipsis' }}>
+        {text.slice(0, tailIndex)}
+      </span>
+      <span>{text.slice(tailIndex)}</span>
+    </span>
+  );
+}
+
+function renderText(props: TextWidgetProps): ReactNode {
+  const { text, style = {}, maxLines } = props;
+  const lineClamp = { display: '-webkit-box', WebkitBoxOrient: 'vertical' } as const;
   return (
     <div
       style={{
-        ...truncation,
+        ...(maxLines !== 1 && { ...lineClamp, WebkitLineClamp: maxLines }),
         overflow: 'hidden',
         maxWidth: '100%',
         marginBlock: `${FONT_PADDING_EM}em`,
@@ -78,7 +90,7 @@ function renderText({ text, style = {}, maxLines }: TextWidgetProps): ReactNode 
         color: style.color,
       }}
     >
-      {text}
+      {maxLines === 1 ? renderLine(props) : text}
     </div>
   );
 }

@@ -14,7 +14,8 @@ import { createWidgetTaskHandler } from '@/widgets/android/widget-task-handler';
 import { renderWidgetElement } from './widget-element';
 
 const GUTTER_DP = 16;
-const HEIGHT_DP = 170;
+/** About two launcher cells. */
+const HEIGHT_DP = 206;
 
 interface WidgetPreviewProps {
   phone: StandInPhone;

@@ -3,7 +3,7 @@ import type { DeviceStore } from '@/lib/device/device-store';
 import type { DiagnosticsRecorder } from '@/lib/diagnostics/diagnostic-event';
 import { latitudeSchema, longitudeSchema } from '@/lib/geo/coordinate-schemas';
 import type { PermissionStore } from '@/lib/permissions/permission-store';
-import { getLocationAccess } from '@/lib/position/location-access';
+import { getForegroundAccess } from '@/lib/position/foreground-access';
 import { MAX_FIX_AGE_MS, type PositionStore } from '@/lib/position/position-store';
 import type { Services } from '@/lib/services';
 import { createValueParser, type RecordDefinition } from '@/lib/storage/record-definition';
@@ -15,7 +15,7 @@ export const LOCATE_TIMEOUT_MS = 5 * SECOND_MS;
 
 /** Android gives a widget no position in the background without the "Always" permission. */
 const LAST_POSITION_RECORD: RecordDefinition<WidgetPosition | null> = {
-  key: 'widgetPosition',
+  key: 'widget-position',
   version: 1,
   defaultValue: null,
   parseData: createValueParser(
@@ -85,7 +85,7 @@ export function createWidgetPositionSource({
   async function requestFix(): Promise<void> {
     const state = await permissions.refresh();
     const isAllowed = device.getState().isActive || state.background === 'granted';
-    if (getLocationAccess(state) !== 'granted' || !isAllowed) return;
+    if (getForegroundAccess(state) !== 'granted' || !isAllowed) return;
     try {
       const lastKnown = await location.getLastKnownPosition();
       if (lastKnown) position.reportPosition(lastKnown);

@@ -87,7 +87,7 @@ function Message({ message, widgetStyle }: MessageProps): ReactElement {
       <FlexWidget style={isSmall ? { width: 'match_parent' } : FILL_WIDTH}>
         <WidgetText
           text={message.title}
-          fontSize={isSmall ? 13 : 16}
+          fontSize={isSmall ? 14 : 16}
           fontWeight="700"
           color="text"
           maxLines={2}
@@ -95,7 +95,7 @@ function Message({ message, widgetStyle }: MessageProps): ReactElement {
         />
         <WidgetText
           text={message.body}
-          fontSize={isSmall ? 11 : 13}
+          fontSize={isSmall ? 12 : 13}
           maxLines={3}
           widgetStyle={widgetStyle}
         />

@@ -63,7 +63,7 @@ function SmallBikeRow({ row, widgetStyle }: RowProps): ReactElement {
 function SmallDockRow({ row, widgetStyle }: RowProps): ReactElement {
   return (
     <FlexWidget style={LINE_STYLE}>
-      <FlexWidget style={FILL_WIDTH}>
+      <FlexWidget style={{ ...FILL_WIDTH, marginRight: 4 }}>
         <StationName row={row} widgetStyle={widgetStyle} />
         {renderDistance(row, widgetStyle)}
       </FlexWidget>
@@ -99,6 +99,8 @@ function StationName({ row, widgetStyle }: RowProps): ReactElement {
       fontSize={13}
       fontWeight="600"
       color="text"
+      // Stations on one street differ only in the number at the end.
+      truncate="MIDDLE"
       widgetStyle={widgetStyle}
     />
   );

@@ -10,6 +10,7 @@ interface WidgetTextProps {
   color?: ColorName;
   fontWeight?: '400' | '600' | '700';
   maxLines?: number;
+  truncate?: 'MIDDLE' | 'END';
 }
 
 export function WidgetText({
@@ -19,12 +20,13 @@ export function WidgetText({
   color = 'textMuted',
   fontWeight = '400',
   maxLines = 1,
+  truncate = 'END',
 }: WidgetTextProps): ReactElement {
   return (
     <TextWidget
       text={text}
       maxLines={maxLines}
-      truncate="END"
+      truncate={truncate}
       // `scale` already includes the system font scale.
       allowFontScaling={false}
       style={{ fontSize: fontSize * scale, fontWeight, color: palette[color] }}
