@@ -1,6 +1,6 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
-import { getLocationAccess, type LocationAccess } from '@/lib/position/location-access';
+import { getForegroundAccess, type ForegroundAccess } from '@/lib/position/foreground-access';
 import type { LocationHint } from '@/lib/position/location-hints';
 import type { PositionStore } from '@/lib/position/position-store';
 import { isOutsideServiceArea } from '@/lib/position/service-area';
@@ -25,8 +25,8 @@ export function useRiderState<T>(selector: (position: PositionStore) => T): T {
   return useSyncExternalStore(useRiderSubscription(), () => selector(position));
 }
 
-export function useLocationAccess(): LocationAccess {
-  return useStore(useAppStores().permissions, getLocationAccess);
+export function useForegroundAccess(): ForegroundAccess {
+  return useStore(useAppStores().permissions, getForegroundAccess);
 }
 
 /** False until storage has been read, so that a dismissed hint never flashes. */

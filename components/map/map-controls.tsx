@@ -12,7 +12,7 @@ import type { ColorName } from '@/constants/theme';
 import { useAppStores } from '@/hooks/use-app-stores';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { usePalette } from '@/hooks/use-palette';
-import { useLocationAccess } from '@/hooks/use-rider-state';
+import { useForegroundAccess } from '@/hooks/use-rider-state';
 import { isRotated } from '@/lib/camera/camera-geometry';
 import type { CameraMode } from '@/lib/camera/camera-store';
 
@@ -26,13 +26,15 @@ const RECENTER_APPEARANCES: Record<
   unavailable: { icon: 'near-me-disabled', color: 'textMuted' },
 };
 
-export function MapControls(): ReactNode {
+/** A column of map buttons. The compass comes and goes above `children`, so none of them moves. */
+export function MapControls({ children }: { children?: ReactNode }): ReactNode {
   const isMapRotated = useStore(useAppStores().camera, ({ camera }) =>
     isRotated(camera.headingDeg),
   );
   return (
     <View pointerEvents="box-none" className="gap-2">
       {isMapRotated && <CompassButton />}
+      {children}
       <RecenterButton />
     </View>
   );
@@ -41,7 +43,7 @@ export function MapControls(): ReactNode {
 function RecenterButton(): ReactNode {
   const { camera, position, toasts, services } = useAppStores();
   const { t } = useLocalizer();
-  const access = useLocationAccess();
+  const access = useForegroundAccess();
   const mode = useStore(camera, (state) => state.mode);
   const { requestLocation, settingsSheet } = useLocationRequest();
   const status = access === 'denied' || access === 'servicesOff' ? 'unavailable' : mode;

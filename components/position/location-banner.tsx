@@ -88,7 +88,6 @@ function OutsideServiceAreaBanner(): ReactNode {
   const { network, camera } = useAppStores();
   const { t, language } = useLocalizer();
   const city = useStore(network, (state) => getCityName(state.network, language));
-  const name = useStore(network, (state) => state.network.name);
   const hasCityBanner = useStore(network, (state) => state.offeredNetwork !== null);
   const isFollowing = useStore(camera, (state) => state.mode !== 'free');
   if (hasCityBanner) return null;
@@ -98,7 +97,7 @@ function OutsideServiceAreaBanner(): ReactNode {
       icon="travel-explore"
       color="position"
       title={t('position.outside.title')}
-      message={isFollowing ? undefined : t('position.outside.showingCity', { city, network: name })}
+      message={isFollowing ? undefined : t('position.outside.showingCity', { city })}
       action={
         isFollowing
           ? { label: t('position.outside.showCity', { city }), onPress: camera.showCity }

@@ -7,11 +7,11 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { useAppStores } from '@/hooks/use-app-stores';
 import { useLocalizer } from '@/hooks/use-localizer';
-import { useCanShowHint, useLocationAccess } from '@/hooks/use-rider-state';
+import { useCanShowHint, useForegroundAccess } from '@/hooks/use-rider-state';
 
 export function useIsLocationIntroVisible(): boolean {
   const canShowIntro = useCanShowHint('intro');
-  return useLocationAccess() === 'undetermined' && canShowIntro;
+  return useForegroundAccess() === 'undetermined' && canShowIntro;
 }
 
 /** Explains the location permission before the system's first prompt. */

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useAppStores } from '@/hooks/use-app-stores';
-import { useLocationAccess } from '@/hooks/use-rider-state';
+import { useForegroundAccess } from '@/hooks/use-rider-state';
 import { LocationSettingsSheet } from './location-settings-sheet';
 
 interface LocationRequest {
@@ -11,7 +11,7 @@ interface LocationRequest {
 
 export function useLocationRequest(): LocationRequest {
   const { permissions, services } = useAppStores();
-  const access = useLocationAccess();
+  const access = useForegroundAccess();
   const [sheetReason, setSheetReason] = useState<'denied' | 'servicesOff' | null>(null);
 
   async function requestLocation(): Promise<void> {

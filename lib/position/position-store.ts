@@ -9,7 +9,7 @@ import type { StoredRecord } from '@/lib/storage/stored-record';
 import { MINUTE_MS, SECOND_MS } from '@/lib/time';
 import { isCoarseFix } from './fix-accuracy';
 import { createHeadingStore, type HeadingStore } from './heading-store';
-import { getLocationAccess, type LocationAccess } from './location-access';
+import { getForegroundAccess, type ForegroundAccess } from './foreground-access';
 import { DISMISSED_HINTS_RECORD, type LocationHint } from './location-hints';
 import type { Position } from './location-provider';
 import { createRestartableTimer } from './restartable-timer';
@@ -84,7 +84,7 @@ export function createPositionStore({
   const recoveryTimer = createRestartableTimer(clock, recoverSensors);
   let consumerCount = 0;
 
-  const getAccess = (): LocationAccess => getLocationAccess(permissions.getState());
+  const getAccess = (): ForegroundAccess => getForegroundAccess(permissions.getState());
   const areSensorsNeeded = (): boolean => consumerCount > 0 && device.getState().isActive;
   const areSensorsRunning = (): boolean => areSensorsNeeded() && getAccess() === 'granted';
 
