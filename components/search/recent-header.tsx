@@ -31,7 +31,7 @@ function ClearAllButton(): ReactNode {
     <>
       <Touchable
         label={t('search.recent.clearAll')}
-        className="min-h-12 min-w-12 justify-center"
+        className="min-h-12 min-w-12 justify-end pb-4"
         onPress={openConfirmation}
       >
         <Text variant="label" color="brand">

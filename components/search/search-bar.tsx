@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
@@ -8,8 +8,8 @@ import { useLocalizer } from '@/hooks/use-localizer';
 import { MAX_QUERY_LENGTH } from '@/lib/search/search-query';
 import type { SearchSession } from '@/lib/search/search-session';
 
-/** Below this window width, divided by the font scale, "Cancel" leaves too little for the field. */
-const MIN_WIDTH_FOR_CANCEL_TEXT = 300;
+/** A wider "Cancel" means large text, which needs an icon and a short placeholder to fit. */
+const MAX_CANCEL_WIDTH = 88;
 
 interface SearchBarProps {
   session: SearchSession;
@@ -19,8 +19,8 @@ interface SearchBarProps {
 
 export function SearchBar({ session, placeholder, onCancel }: SearchBarProps): ReactNode {
   const { t } = useLocalizer();
-  const { width, fontScale } = useWindowDimensions();
   const input = useStore(session, (state) => state.input);
+  const [isCompact, setIsCompact] = useState(false);
 
   return (
     <View className="flex-row items-center gap-3 px-4 pb-1 pt-2">
@@ -28,16 +28,20 @@ export function SearchBar({ session, placeholder, onCancel }: SearchBarProps): R
         <SearchField
           autoFocus
           value={input}
-          placeholder={placeholder}
+          placeholder={isCompact ? t('search.shortPlaceholder') : placeholder}
           maxLength={MAX_QUERY_LENGTH}
           onChangeText={session.setInput}
           onSubmitEditing={session.submitQuery}
         />
       </View>
-      {width / fontScale >= MIN_WIDTH_FOR_CANCEL_TEXT ? (
-        <Button variant="link" label={t('common.cancel')} onPress={onCancel} />
-      ) : (
+      {isCompact ? (
         <IconButton icon="close" variant="outlined" label={t('common.cancel')} onPress={onCancel} />
+      ) : (
+        <View
+          onLayout={({ nativeEvent }) => setIsCompact(nativeEvent.layout.width > MAX_CANCEL_WIDTH)}
+        >
+          <Button variant="link" label={t('common.cancel')} onPress={onCancel} />
+        </View>
       )}
     </View>
   );

@@ -39,16 +39,12 @@ export function StationResults({ query, onSelect }: StationResultsProps): ReactN
   const renderName = useCallback((name: string) => highlightMatch(name, query), [query]);
 
   return (
-    <Section
-      title={t('search.stations.title')}
-      action={
-        isStale && (
-          <Text variant="secondary" color="caution" className="pb-4">
-            {dataAgeText}
-          </Text>
-        )
-      }
-    >
+    <Section title={t('search.stations.title')}>
+      {isStale && (
+        <Text variant="secondary" color="caution" className="-mt-1 px-1 pb-2">
+          {dataAgeText}
+        </Text>
+      )}
       {results.length === 0 ? (
         <NoStationResults />
       ) : (

@@ -1,3 +1,4 @@
+import { NETWORKS } from '@/constants/networks';
 import type { AppDriver } from '@/dev/driver/app-driver';
 import { ADDRESS_DEBOUNCE_MS } from '@/lib/search/search-session';
 import { DAY_MS, MINUTE_MS } from '@/lib/time';
@@ -90,10 +91,16 @@ export const scenes: Scene[] = [
   },
   {
     name: 'loading',
-    options: { feedFault: 'slow', phone: { geocoderFault: 'slow' } },
+    options: { phone: { geocoderFault: 'slow' } },
     async run(app) {
       await openSearch(app);
-      await app.page.getByRole('searchbox').fill('balmes 72');
+      await app.setPreviewSettings({ feedFault: 'slow' });
+      // A city change starts the first load now, so that the capture precedes its timeout.
+      await app.evaluateStores(
+        ({ network }, city) => void network.selectNetwork(city!),
+        NETWORKS[1],
+      );
+      await app.page.getByRole('searchbox').fill('gran via 20');
     },
   },
   {
