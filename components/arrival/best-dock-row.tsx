@@ -6,13 +6,13 @@ import { useLocalizer } from '@/hooks/use-localizer';
 import { useStationState } from '@/hooks/use-stations';
 import type { ArrivalWatch } from '@/lib/arrival/arrival-watch';
 import { suggestDock } from '@/lib/arrival/dock-suggestion';
-import { describeOffset } from '@/lib/arrival/notice-text';
+import { useOffsetDescriber } from './use-offset-describer';
 
 /** The station that the alert would name now, or the reason why there is none. */
 export function BestDockRow({ watch }: { watch: ArrivalWatch }): ReactNode {
   const { map } = useAppStores();
-  const localizer = useLocalizer();
-  const { t, formatAge } = localizer;
+  const { t, formatAge } = useLocalizer();
+  const describeOffset = useOffsetDescriber(watch);
   const [stations, isStale, ageMinutes] = useStationState(
     (state) => [state.stations, state.isStale, state.ageMinutes] as const,
   );
@@ -42,7 +42,7 @@ export function BestDockRow({ watch }: { watch: ArrivalWatch }): ReactNode {
           ? t('arrival.panel.bestDockStale', { age: formatAge(ageMinutes) })
           : t('arrival.panel.bestDock')
       }
-      distanceText={describeOffset(best.distanceM, watch.label, localizer)}
+      distanceText={describeOffset(best.distanceM)}
       onPress={() => map.selectStation(best.station)}
     />
   );

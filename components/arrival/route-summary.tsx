@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Text } from '@/components/ui/text';
 import { TintedView } from '@/components/ui/tinted-view';
+import { Touchable } from '@/components/ui/touchable';
 import { getCountColor } from '@/constants/count-appearance';
 import { useAppStores } from '@/hooks/use-app-stores';
 import { useDataAgeText } from '@/hooks/use-data-age-text';
@@ -13,24 +14,24 @@ import { useFavoriteStation } from '@/hooks/use-favorite-station';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { useStationState, type StationSummary } from '@/hooks/use-stations';
 import type { ArrivalWatch } from '@/lib/arrival/arrival-watch';
-import { describeOffset } from '@/lib/arrival/notice-text';
 import { getDistanceM } from '@/lib/geo/geo-point';
+import { useOffsetDescriber } from './use-offset-describer';
 
 interface RouteSummaryProps {
   watch: ArrivalWatch;
   station: StationSummary;
 }
 
-/** The suggested station with its live count, and the way to get there. */
+/** The suggested station with its live count, and the way to get there. A tap frames the route. */
 export function RouteSummary({ watch, station }: RouteSummaryProps): ReactNode {
   const { arrival, position } = useAppStores();
-  const localizer = useLocalizer();
-  const { t, formatDistance } = localizer;
+  const { t, formatDistance } = useLocalizer();
+  const describeOffset = useOffsetDescriber(watch);
   const rider = useStore(position, (state) => state.stablePoint);
   const dataAgeText = useDataAgeText();
   const name = useFavoriteStation(station.id).label ?? station.name;
 
-  const offset = describeOffset(getDistanceM(watch, station), watch.label, localizer);
+  const offset = describeOffset(getDistanceM(watch, station));
   const heading = `${t('arrival.panel.dockHere')} · ${offset}`;
   const rideText =
     rider && t('arrival.panel.toRide', { distance: formatDistance(getDistanceM(rider, station)) });
@@ -39,10 +40,9 @@ export function RouteSummary({ watch, station }: RouteSummaryProps): ReactNode {
 
   return (
     <View className="gap-3 p-3.5">
-      <View
-        accessible
-        role="summary"
-        aria-label={[heading, name, docksText, details].join(', ')}
+      <Touchable
+        onPress={() => arrival.frameWatch()}
+        label={[heading, name, docksText, details].join(', ')}
         className="flex-row flex-wrap items-center gap-x-3 gap-y-2"
       >
         <View className="grow basis-[8rem] gap-0.5 pl-0.5">
@@ -60,7 +60,7 @@ export function RouteSummary({ watch, station }: RouteSummaryProps): ReactNode {
           </View>
         </View>
         <DockCount count={station.docks} />
-      </View>
+      </Touchable>
       <ButtonRow>
         <Button
           variant="secondary"

@@ -58,7 +58,8 @@ function MutedAlertBanner(): ReactNode {
     <Banner
       icon="notifications-off"
       color="caution"
-      title={t('arrival.banner.muted')}
+      title={t('arrival.banner.mutedTitle')}
+      message={t('arrival.banner.mutedMessage')}
       action={{ label: t('common.openSettings'), onPress: externalApps.openSystemSettings }}
     />
   );

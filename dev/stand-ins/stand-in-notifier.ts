@@ -86,9 +86,12 @@ export function createStandInNotifier(
       store.setState({ tray: tray.filter((candidate) => candidate !== notification) });
       state.setState({ isAppActive: true });
       const response = { data: notification.data, action };
-      if (responseListener) return responseListener(response);
-      launchResponse = response;
-      launchIfKilled();
+      if (responseListener) {
+        responseListener(response);
+      } else {
+        launchResponse = response;
+        launchIfKilled();
+      }
     },
     connect: (process) => ({
       configure: (labels) => process.runNativeCall(() => store.setState({ labels })),

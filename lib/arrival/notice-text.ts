@@ -12,15 +12,17 @@ export interface NoticeText {
   body: string;
 }
 
-/** Returns "90 m from Work", or "at your destination". */
+/** Returns "90 m from Work", "90 m from the pin" without `label`, or "at your destination". */
 export function describeOffset(
   distanceM: number,
-  label: string,
+  label: string | null,
   { t, formatDistance }: Localizer,
 ): string {
-  return distanceM < SAME_SPOT_DISTANCE_M
-    ? t('arrival.offset.none')
-    : t('arrival.offset.distance', { distance: formatDistance(distanceM), label });
+  if (distanceM < SAME_SPOT_DISTANCE_M) return t('arrival.offset.none');
+  const distance = formatDistance(distanceM);
+  return label === null
+    ? t('map.point.fromPin', { distance })
+    : t('arrival.offset.distance', { distance, label });
 }
 
 export function buildNoticeText(

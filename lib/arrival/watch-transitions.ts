@@ -181,18 +181,17 @@ function detectDocking(watch: ArrivalWatch, position: Position, context: WatchCo
     maxDistanceM: AT_STATION_DISTANCE_M,
   }).map(({ station }) => station.id);
 
-  // A rider who waits at a full station has not docked, and still needs the next alert.
-  const dockableIds = watch.shortage ? [] : nearbyIds;
-  if (dockableIds.some((id) => id === watch.suggestedStationId)) {
-    return endWatch(watch, 'triggered', now);
-  }
+  const otherIds = nearbyIds.filter((id) => id !== watch.suggestedStationId);
+  const isAtSuggested = otherIds.length < nearbyIds.length;
+  // A rider who waits at the station after it filled up still needs the next alert.
+  if (isAtSuggested && !watch.shortage) return endWatch(watch, 'triggered', now);
 
   const { dwell } = watch;
-  if (dwell && dockableIds.includes(dwell.stationId)) {
+  if (dwell && otherIds.includes(dwell.stationId)) {
     const hasDocked = position.timestamp - dwell.since >= DWELL_DURATION_MS;
     return hasDocked ? endWatch(watch, 'triggered', now) : { watch };
   }
-  const [stationId] = dockableIds;
+  const [stationId] = otherIds;
   if (stationId) return { watch: { ...watch, dwell: { stationId, since: position.timestamp } } };
   return { watch: dwell ? { ...watch, dwell: null } : watch };
 }
