@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { splitByMatch } from '@/lib/search/match-text';
 import { parseQuery } from '@/lib/search/search-query';
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import * as searchKey from '@/lib/search/search-key';
 import { MAX_QUERY_LENGTH } from '@/lib/search/search-query';
 import { createStationSearch } from '@/lib/search/station-search';
