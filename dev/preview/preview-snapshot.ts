@@ -1,6 +1,5 @@
 import type { FeedFault } from '@/dev/feed-server/feed-routes';
 import type { PhoneState } from '@/dev/stand-ins/phone-state';
-import type { GeoPoint } from '@/lib/geo/geo-point';
 
 export const SNAPSHOT_STORAGE_KEY = 'dockbell-preview';
 
@@ -22,27 +21,28 @@ export interface PreviewSnapshot {
   clockOffsetMs: number;
 }
 
-export function buildFreshInstall(riderPoint: GeoPoint | null): PreviewSnapshot {
+export function buildFreshInstall(phoneState: Partial<PhoneState> = {}): PreviewSnapshot {
   return {
     settings: {},
     phoneState: {
+      ...phoneState,
       foreground: 'undetermined',
       background: 'undetermined',
       notifications: 'undetermined',
-      ...(riderPoint && { riderPoint }),
     },
     storageItems: {},
     clockOffsetMs: 0,
   };
 }
 
-/** A first visit starts the rider at the `lat` and `lon` query parameters, if present. */
+/** The `lat` and `lon` query parameters position the rider, unless the snapshot does. */
 export function loadSnapshot(): PreviewSnapshot {
   const text = sessionStorage.getItem(SNAPSHOT_STORAGE_KEY);
-  if (text !== null) return JSON.parse(text);
+  const snapshot: PreviewSnapshot = text === null ? buildFreshInstall() : JSON.parse(text);
   const query = new URLSearchParams(location.search);
+  if (!query.has('lat')) return snapshot;
   const riderPoint = { lat: Number(query.get('lat')), lon: Number(query.get('lon')) };
-  return buildFreshInstall(query.has('lat') ? riderPoint : null);
+  return { ...snapshot, phoneState: { riderPoint, ...snapshot.phoneState } };
 }
 
 export function saveSnapshot(snapshot: PreviewSnapshot): void {

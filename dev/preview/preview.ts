@@ -107,10 +107,11 @@ export function createPreview(snapshot: PreviewSnapshot) {
   }
 
   function takeSnapshot(): PreviewSnapshot {
-    if (isUninstalled) return buildFreshInstall(phone.state.getState().riderPoint);
+    const phoneState = { ...phone.state.getState(), isAppActive: true };
+    if (isUninstalled) return buildFreshInstall(phoneState);
     return {
       settings: settings.getState(),
-      phoneState: { ...phone.state.getState(), isAppActive: true },
+      phoneState,
       storageItems: Object.fromEntries(phone.storage.items),
       clockOffsetMs: phone.clock.getNow() - Date.now(),
     };
