@@ -16,10 +16,10 @@ interface OriginDistance {
 export function useOriginDistance(target: GeoPoint): OriginDistance {
   const { t } = useLocalizer();
   const origin = useDistanceOrigin();
-  const direction = useSpokenDirection(target);
+  const isFromRider = origin.kind === 'rider';
+  const direction = useSpokenDirection(isFromRider ? target : null);
   const distanceM = getDistanceM(origin.point, target);
   const distance = origin.formatDistance(distanceM);
-  const isFromRider = origin.kind === 'rider';
   const text = isFromRider ? distance : t('stations.fromMapCenter', { distance });
 
   return {

@@ -13,7 +13,13 @@ export function buildListRoute(
   point: GeoPoint,
   label: string,
 ): { pathname: '/list'; params: Record<string, string> } {
-  return { pathname: '/list', params: { lat: String(point.lat), lon: String(point.lon), label } };
+  // useLocalSearchParams decodes each value once more than the router encodes it.
+  const params = {
+    lat: String(point.lat),
+    lon: String(point.lon),
+    label: encodeURIComponent(label),
+  };
+  return { pathname: '/list', params };
 }
 
 /** Returns the point of a route from `buildListRoute`, or null when List has no chosen point. */

@@ -1,5 +1,6 @@
 import { useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { NoDataBanner } from '@/components/stations/no-data-banner';
 import { StationRow } from '@/components/stations/station-row';
 import { StationRowSkeleton } from '@/components/stations/station-row-skeleton';
 import { Banner } from '@/components/ui/banner';
@@ -32,20 +33,16 @@ export function NearestStationPanel(): ReactNode {
       findNearestStations(state.stations, origin, { limit: 1, countKind: mode, minCount: 1 })[0]
         ?.station,
   );
-  const retryAction = { label: t('common.retry'), onPress: stations.refresh, isBusy: isRefreshing };
 
   if (loadState === 'offline' || loadState === 'unreachable') {
-    return (
-      <Banner
-        icon="cloud-off"
-        color="caution"
-        title={t(`stations.noData.${loadState}.title`)}
-        message={t(`stations.noData.${loadState}.message`)}
-        action={retryAction}
-      />
-    );
+    return <NoDataBanner reason={loadState} isFloating />;
   }
   if (loadState === 'ready' && !nearest) {
+    const retryAction = {
+      label: t('common.retry'),
+      onPress: stations.refresh,
+      isBusy: isRefreshing,
+    };
     const title = t(`stations.noneAvailable.${mode}`);
     return (
       <Banner

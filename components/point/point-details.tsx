@@ -10,6 +10,7 @@ import { useDistanceOrigin } from '@/hooks/use-distance-origin';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { usePointAddress } from '@/hooks/use-point-address';
 import { useSavedAddressAt } from '@/hooks/use-saved-addresses';
+import { getKnownAddress } from '@/lib/favorites/saved-address-store';
 import { formatCoordinates, getDistanceM, type GeoPoint } from '@/lib/geo/geo-point';
 import type { Address } from '@/lib/geocoding/address-lookup';
 import { buildListRoute } from '@/lib/routes';
@@ -26,9 +27,7 @@ export function PointDetails({ point, knownAddress, onClose }: PointDetailsProps
   const { t } = useLocalizer();
   const origin = useDistanceOrigin();
   const savedAddress = useSavedAddressAt(point);
-  const storedAddress = savedAddress?.formatted
-    ? { title: savedAddress.formatted, locality: null }
-    : null;
+  const storedAddress = savedAddress && getKnownAddress(savedAddress);
   const { status, address, retry } = usePointAddress(point, knownAddress ?? storedAddress);
 
   const title = savedAddress?.label ?? address?.title ?? t('map.pin');
