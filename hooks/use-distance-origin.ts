@@ -6,7 +6,7 @@ import { useAppStores } from './use-app-stores';
 import { useLocalizer } from './use-localizer';
 import { useIsOutsideServiceArea } from './use-rider-state';
 
-export interface DistanceOrigin {
+interface DistanceOrigin {
   point: GeoPoint;
   kind: 'rider' | 'mapCenter';
   isApproximate: boolean;

@@ -1,28 +1,17 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { getForegroundAccess, type ForegroundAccess } from '@/lib/position/foreground-access';
 import type { LocationHint } from '@/lib/position/location-hints';
 import type { PositionStore } from '@/lib/position/position-store';
 import { isOutsideServiceArea } from '@/lib/position/service-area';
-import type { Unsubscribe } from '@/lib/services';
 import { useAppStores } from './use-app-stores';
-
-/** Returns a stable function that subscribes to both the position and the heading. */
-export function useRiderSubscription(): (listener: () => void) => Unsubscribe {
-  const { position } = useAppStores();
-  return useCallback(
-    (listener) => {
-      const subscriptions = [position.subscribe(listener), position.heading.subscribe(listener)];
-      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-    },
-    [position],
-  );
-}
+import { useCombinedSubscription } from './use-combined-subscription';
 
 /** Selects a primitive from the position and the heading, and re-renders only when it changes. */
 export function useRiderState<T>(selector: (position: PositionStore) => T): T {
   const { position } = useAppStores();
-  return useSyncExternalStore(useRiderSubscription(), () => selector(position));
+  const subscribe = useCombinedSubscription(position, position.heading);
+  return useSyncExternalStore(subscribe, () => selector(position));
 }
 
 export function useForegroundAccess(): ForegroundAccess {

@@ -4,7 +4,7 @@ import { useLocalizer } from './use-localizer';
 import { useRiderState } from './use-rider-state';
 
 /** Returns "ahead on your right", or null when the direction to `target` is unknown. */
-export function useSpokenDirection(target: GeoPoint | null | undefined): string | null {
+export function useSpokenDirection(target: GeoPoint | null): string | null {
   const { t } = useLocalizer();
   const sector = useRiderState((position) => {
     const bearingDeg = target ? getRelativeBearingDeg(position, target) : null;

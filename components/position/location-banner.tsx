@@ -88,9 +88,9 @@ function OutsideServiceAreaBanner(): ReactNode {
   const { network, camera } = useAppStores();
   const { t, language } = useLocalizer();
   const city = useStore(network, (state) => getCityName(state.network, language));
-  const hasCityBanner = useStore(network, (state) => state.offeredNetwork !== null);
+  const hasCityOffer = useStore(network, (state) => state.offeredNetwork !== null);
   const isFollowing = useStore(camera, (state) => state.mode !== 'free');
-  if (hasCityBanner) return null;
+  if (hasCityOffer) return null;
 
   return (
     <Banner

@@ -4,7 +4,7 @@ import type { MapMarkerProps } from 'react-native-maps';
 import { useStore } from 'zustand';
 import { useMapPrimitives } from '@/components/map/map-primitives';
 import { useAppStores } from '@/hooks/use-app-stores';
-import type { Unsubscribe } from '@/lib/services';
+import { useCombinedSubscription } from '@/hooks/use-combined-subscription';
 import { CONE_SIZE, HeadingCone } from './heading-cone';
 import { DOT_SIZE, RiderDot } from './rider-dot';
 import { RotatingView } from './rotating-view';
@@ -19,13 +19,7 @@ interface RiderMarkerProps extends MapMarkerProps {
 export function AppleRiderMarker({ isStale, spreadDeg, ...props }: RiderMarkerProps): ReactNode {
   const { Marker } = useMapPrimitives();
   const { position, camera } = useAppStores();
-  const subscribe = useCallback(
-    (listener: () => void): Unsubscribe => {
-      const subscriptions = [position.heading.subscribe(listener), camera.subscribe(listener)];
-      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-    },
-    [position, camera],
-  );
+  const subscribe = useCombinedSubscription(position.heading, camera);
   const getAngleDeg = useCallback(() => {
     const { headingDeg } = position.heading.getState();
     return headingDeg === null ? null : headingDeg - camera.getState().camera.headingDeg;

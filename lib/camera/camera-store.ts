@@ -30,7 +30,7 @@ const MIN_FOCUS_ZOOM = 15;
 
 export type CameraMode = 'free' | 'northUp' | 'headingUp';
 
-export interface CameraState {
+interface CameraState {
   mode: CameraMode;
   /** Where the map is, or where it is moving to. */
   camera: Camera;

@@ -15,7 +15,7 @@ const NARROW_SPREAD_DEG = 60;
 /** Indexed by `CompassReading.accuracyLevel`. */
 const COMPASS_SPREADS_DEG = [140, 110, 80, NARROW_SPREAD_DEG];
 
-export interface HeadingState {
+interface HeadingState {
   /** The smoothed direction that the rider faces; null without a compass reading or a course. */
   headingDeg: number | null;
   /** The opening angle of the cone, which grows with the uncertainty of `headingDeg`. */

@@ -14,7 +14,7 @@ const SECTORS = [
   'aheadLeft',
 ] as const;
 
-export type DirectionSector = (typeof SECTORS)[number];
+type DirectionSector = (typeof SECTORS)[number];
 
 /**
  * Returns the angle from the rider's heading to `target`, clockwise in [0, 360). Null when the

@@ -1,7 +1,7 @@
 import type { Clock, Unsubscribe } from '@/lib/services';
 
 /** A timer with at most one pending callback. */
-export interface RestartableTimer {
+interface RestartableTimer {
   /** Replaces the pending timeout, if any. */
   start(delayMs: number): void;
   cancel(): void;

@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '@/lib/services';
 
-export interface SensorSubscription {
+interface SensorSubscription {
   /** Idempotent. Enabling again retries a subscription that failed. */
   setEnabled(isEnabled: boolean): void;
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { DISTRICT_ZOOM, STREET_ZOOM } from '@/lib/camera/camera-geometry';
 import { FOLLOW_INTERVAL_MS } from '@/lib/camera/camera-store';
 import { getDistanceM, type GeoPoint } from '@/lib/geo/geo-point';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createStandInClock } from '@/dev/stand-ins/stand-in-clock';
 import {
   CALIBRATION_DELAY_MS,

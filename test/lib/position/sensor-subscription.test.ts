@@ -3,7 +3,9 @@ import { flushPromises } from '@/test/support/test-phone';
 
 function createSensor() {
   const unsubscribe = jest.fn();
-  const subscribe = jest.fn(async (_listener: (reading: number) => void) => unsubscribe);
+  const subscribe = jest.fn<Promise<() => void>, [(reading: number) => void]>(
+    async () => unsubscribe,
+  );
   const onReading = jest.fn();
   const onError = jest.fn();
   const sensor = createSensorSubscription(subscribe, onReading, onError);
