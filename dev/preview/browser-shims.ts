@@ -2,7 +2,7 @@ import { BackHandler, TextInput } from 'react-native';
 
 type BackListener = () => boolean | null | undefined;
 
-/** Supplies the React Native APIs that the app needs and react-native-web lacks. */
+/** Supplies the native APIs and behavior that the app relies on and react-native-web lacks. */
 export function installBrowserShims(): void {
   // The Escape key stands in for Android's back button. The most recent listener runs first.
   const backListeners = new Set<BackListener>();
@@ -22,4 +22,9 @@ export function installBrowserShims(): void {
 
   // BottomSheetTextInput calls this on blur.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+
+  // Focusing a field in a sheet that is sliding in would scroll the sheet's clipped container.
+  HTMLInputElement.prototype.focus = function focusWithoutScrolling(): void {
+    HTMLElement.prototype.focus.call(this, { preventScroll: true });
+  };
 }
