@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Image, View } from 'react-native';
+import appIcon from '@/assets/images/icon-small.png';
 import { Icon } from '@/components/ui/icon';
 import { TintedView } from '@/components/ui/tinted-view';
 import { COUNT_APPEARANCE } from '@/constants/count-appearance';
@@ -32,9 +33,7 @@ export function HomeScreenIllustration(): ReactNode {
         ))}
       </View>
       <View className="w-[108px] flex-row flex-wrap gap-3">
-        <View className="h-12 w-12 items-center justify-center rounded-tile bg-brand">
-          <Icon name="notifications-active" color="textInverse" size={28} />
-        </View>
+        <Image source={appIcon} style={{ width: 48, height: 48, borderRadius: 12 }} />
         {APP_ICON_COLORS.map((color) => (
           <TintedView key={color} color={color} className="h-12 w-12 rounded-tile" />
         ))}

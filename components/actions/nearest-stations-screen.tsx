@@ -1,83 +1,80 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { StationRow } from '@/components/stations/station-row';
+import { StationRowSkeleton } from '@/components/stations/station-row-skeleton';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';
 import { Screen, ScreenScrollView, StackHeader } from '@/components/ui/screen';
+import { Skeleton, SkeletonShape } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
+import { TintedView } from '@/components/ui/tinted-view';
 import { useAppStores } from '@/hooks/use-app-stores';
 import { useLocalizer } from '@/hooks/use-localizer';
+import { useMapNavigation } from '@/hooks/use-map-navigation';
 import { useSpeech } from '@/hooks/use-speech';
-import { SpokenText, SpokenTextSkeleton } from './spoken-text';
+import {
+  buildNearestStationsAnswer,
+  type NearestStationsAnswer,
+} from '@/lib/actions/nearest-stations-answer';
+import { AnswerProblemState } from './answer-problem-state';
 
 /** The result of "Get nearest stations" for callers that take no return value. */
 export function NearestStationsScreen(): ReactNode {
   const { permissions } = useAppStores();
   const { t } = useLocalizer();
-  const [requestCount, setRequestCount] = useState(0);
-  const needsPermission = useStore(
+  const [retryCount, setRetryCount] = useState(0);
+  const isLocationBlocked = useStore(
     permissions,
-    (state) => state.isLoaded && state.foreground !== 'granted',
+    ({ isLoaded, foreground, areServicesEnabled }) =>
+      isLoaded && (foreground !== 'granted' || !areServicesEnabled),
   );
 
   return (
     <Screen>
-      <StackHeader title={t('actions.nearest.title')} />
+      <StackHeader title={t('widgets.gallery.name')} />
       <ScreenScrollView>
-        <View className="grow gap-3 pt-2">
-          {needsPermission && <PermissionNotice />}
-          <Answer
-            key={`${requestCount}-${needsPermission}`}
-            onRefresh={() => setRequestCount(requestCount + 1)}
-          />
-        </View>
+        <Answer
+          key={`${retryCount}-${isLocationBlocked}`}
+          onRetry={() => setRetryCount(retryCount + 1)}
+        />
       </ScreenScrollView>
     </Screen>
   );
 }
 
-function PermissionNotice(): ReactNode {
-  const { permissions, services } = useAppStores();
-  const { t } = useLocalizer();
-  const isDenied = useStore(permissions, (state) => state.foreground === 'denied');
-  const action = isDenied
-    ? { label: t('common.openSettings'), onPress: services.externalApps.openSystemSettings }
-    : { label: t('actions.nearest.allow'), onPress: () => permissions.request('foreground') };
-  return <Notice icon="location-off" message={t('actions.nearest.locationOff')} action={action} />;
-}
-
-/** Requests the text once per mount, and speaks it on arrival. */
-function Answer({ onRefresh }: { onRefresh: () => void }): ReactNode {
-  const { widgets, services } = useAppStores();
+/** Requests the answer once per mount, and speaks it on arrival. */
+function Answer({ onRetry }: { onRetry: () => void }): ReactNode {
+  const { widgets, locale, services } = useAppStores();
   const { t } = useLocalizer();
   const { status, speakText, stopSpeech } = useSpeech();
-  const [text, setText] = useState<string | null>(null);
+  const [answer, setAnswer] = useState<NearestStationsAnswer | null>(null);
 
   useEffect(() => {
     let isMounted = true;
-    void widgets.getNearestStationsText().then((nextText) => {
+    void widgets.refreshSnapshot().then((snapshot) => {
       if (!isMounted) return;
-      setText(nextText);
-      void speakText(nextText);
+      const now = services.clock.getNow();
+      const nextAnswer = buildNearestStationsAnswer(snapshot, now, locale.getState().t);
+      setAnswer(nextAnswer);
+      void speakText(nextAnswer.text);
     });
     return () => {
       isMounted = false;
     };
-  }, [widgets, speakText]);
+  }, [widgets, locale, services, speakText]);
 
-  if (text === null) {
-    return (
-      <Card>
-        <SpokenTextSkeleton />
-      </Card>
-    );
-  }
+  if (!answer) return <AnswerSkeleton />;
+  if (answer.problem) return <AnswerProblemState problem={answer.problem} onRetry={onRetry} />;
 
   const isSpeaking = status === 'speaking';
   return (
-    <>
-      <SpokenText text={text} isSpeaking={isSpeaking} onRefresh={onRefresh} />
+    <View className="grow gap-3 pt-2">
+      <StationCard stations={answer.stations} />
+      <Transcript text={answer.text} isSpeaking={isSpeaking} />
       {status === 'failed' && (
         <Notice icon="volume-off" message={t('actions.nearest.speechFailed')} />
       )}
@@ -88,16 +85,64 @@ function Answer({ onRefresh }: { onRefresh: () => void }): ReactNode {
             className="shrink grow"
             icon={isSpeaking ? 'stop' : 'volume-up'}
             label={t(isSpeaking ? 'actions.nearest.stop' : 'actions.nearest.speak')}
-            onPress={isSpeaking ? stopSpeech : () => speakText(text)}
+            onPress={isSpeaking ? stopSpeech : () => speakText(answer.text)}
           />
           <Button
             className="shrink grow"
             icon="share"
             label={t('common.share')}
-            onPress={() => services.externalApps.shareText(text)}
+            onPress={() => services.externalApps.shareText(answer.text)}
           />
         </ButtonRow>
       </View>
-    </>
+    </View>
+  );
+}
+
+function StationCard({ stations: rows }: Pick<NearestStationsAnswer, 'stations'>): ReactNode {
+  const { stations } = useAppStores();
+  const { showStation } = useMapNavigation();
+
+  function openStation(stationId: string): void {
+    const station = stations.getState().stationsById.get(stationId);
+    if (station) showStation(station);
+  }
+
+  return (
+    <Card>
+      {rows.map((row) => (
+        <StationRow key={row.stationId} {...row} onPress={openStation} />
+      ))}
+    </Card>
+  );
+}
+
+function Transcript({ text, isSpeaking }: { text: string; isSpeaking: boolean }): ReactNode {
+  return (
+    <TintedView color="brand" className="flex-row gap-3 rounded-card p-4">
+      <Icon name={isSpeaking ? 'graphic-eq' : 'format-quote'} color="brand" />
+      <View className="flex-1 gap-2">
+        {text.split('\n').map((line, index) => (
+          <Text key={index} selectable className={index === 0 ? 'font-semibold' : ''}>
+            {line}
+          </Text>
+        ))}
+      </View>
+    </TintedView>
+  );
+}
+
+function AnswerSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <View className="gap-3 pt-2">
+        <Card>
+          <StationRowSkeleton />
+          <StationRowSkeleton />
+          <StationRowSkeleton />
+        </Card>
+        <SkeletonShape className="h-[200px]" />
+      </View>
+    </Skeleton>
   );
 }
