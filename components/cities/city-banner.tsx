@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { useIsLocationIntroVisible } from '@/components/position/location-intro-panel';
 import { Banner } from '@/components/ui/banner';
 import { useAppStores } from '@/hooks/use-app-stores';
 import { useLocalizer } from '@/hooks/use-localizer';
+import { useForegroundAccess } from '@/hooks/use-rider-state';
 import { getCityName } from '@/lib/networks/city-name';
 import { useCitySwitch } from './use-city-switch';
 
@@ -13,6 +15,9 @@ export function CityBanner(): ReactNode {
   const { network, offeredNetwork, hasDefaultCityNotice } = useStore(networkStore);
   const { t, language } = useLocalizer();
   const { requestSwitch, confirmationSheet } = useCitySwitch();
+  const access = useForegroundAccess();
+  const isIntroVisible = useIsLocationIntroVisible();
+  const isPositionExpected = access === 'loading' || access === 'granted' || isIntroVisible;
 
   if (offeredNetwork) {
     const city = getCityName(offeredNetwork, language);
@@ -35,7 +40,7 @@ export function CityBanner(): ReactNode {
     );
   }
 
-  if (!hasDefaultCityNotice) return null;
+  if (!hasDefaultCityNotice || isPositionExpected) return null;
   return (
     <Banner
       icon="location-city"

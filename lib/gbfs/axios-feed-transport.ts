@@ -5,6 +5,8 @@ import { REQUEST_TIMEOUT_MS } from './fetch-feed-file';
 
 const client = createAxios({
   responseType: 'text',
+  // Both platforms have an HTTP cache, which would answer with old counts.
+  headers: { 'Cache-Control': 'no-cache' },
   validateStatus: null,
   // Enforced natively, so it also ends a request while Android has JavaScript timers paused.
   timeout: REQUEST_TIMEOUT_MS + 1000,

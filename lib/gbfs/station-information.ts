@@ -6,7 +6,7 @@ import { normalizeNameCase } from './station-name';
 
 const MAX_PUBLIC_CODE_LENGTH = 12;
 const MAX_ID_LENGTH_AS_CODE = 8;
-/** Bounds the cache and the case conversion. The longest real names have about 80 characters. */
+/** Bounds the cache and the case conversion. Real names reach about 70 characters. */
 const MAX_NAME_LENGTH = 120;
 
 export type StationInformation = Pick<

@@ -13,6 +13,10 @@ const WORD = /(?:L\.L|[\p{L}\p{M}\d·])+/gu;
 const APOSTROPHE = /['’´`]/;
 /** A particle that follows one of these starts a name of its own: "Pg. Colom (Les Rambles)". */
 const NAME_START = /(?:^|[(|,]|\s[/-])\s*$/;
+/** A lowercase note does not make the address mixed-case: "C/ BRUC, 103 (xamfrà)". */
+const ADDRESS_WITH_NOTE = /^(.*\d)( \([a-z].*)$/;
+/** Nor does an accented letter that was typed in lowercase: "PG. MARíTIM". */
+const STRAY_LOWERCASE_ACCENT = /([A-Z])[à-ÿ](?=[A-Z])/g;
 
 function convertWord(word: string, offset: number, name: string): string {
   if (/\d/.test(word) || ROMAN_NUMERAL.test(word)) return word;
@@ -28,7 +32,13 @@ function convertWord(word: string, offset: number, name: string): string {
   return word.charAt(0) + lowercase.slice(1);
 }
 
+function isAllCapitals(text: string): boolean {
+  const capitals = text.replace(STRAY_LOWERCASE_ACCENT, '$1');
+  return capitals === capitals.toUpperCase();
+}
+
 /** Converts an all-capitals name to title case and returns any other name unchanged. */
 export function normalizeNameCase(name: string): string {
-  return name === name.toUpperCase() ? name.replace(WORD, convertWord) : name;
+  const [, address = name, note = ''] = ADDRESS_WITH_NOTE.exec(name) ?? [];
+  return isAllCapitals(address) ? address.replace(WORD, convertWord) + note : name;
 }

@@ -37,4 +37,5 @@ export const scenes: Scene[] = [
     name: 'no-position',
     options: { phone: { foreground: 'denied', background: 'denied' } },
   },
+  { name: 'services-off', options: { phone: { areServicesEnabled: false } } },
 ];
