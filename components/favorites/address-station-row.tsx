@@ -2,7 +2,6 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ClosureTag } from '@/components/stations/closure-tag';
 import { CountTiles } from '@/components/stations/count-tiles';
-import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useFavoriteStation } from '@/hooks/use-favorite-station';
@@ -44,18 +43,8 @@ export const AddressStationRow = memo(function AddressStationRow({
       className="min-h-16 flex-row flex-wrap content-center items-center gap-x-2 gap-y-1.5 py-2.5 pl-3.5 pr-3"
     >
       <View className="grow basis-[7rem] items-start gap-0.5">
-        <View className="max-w-full flex-row items-center">
-          <Text variant="label" color="textMuted" className="shrink">
-            {heading}
-          </Text>
-          <Icon name="chevron-right" size={16} color="textMuted" />
-        </View>
-        <View className="max-w-full flex-row flex-wrap gap-x-1">
-          <Text numberOfLines={2} className="shrink">
-            {name}
-          </Text>
-          <Text>{`· ${distance}`}</Text>
-        </View>
+        <Text variant="label" color="textMuted" className="max-w-full">{`${heading}\u00a0›`}</Text>
+        <Text className="max-w-full">{`${name}\u00a0· ${distance}`}</Text>
         <ClosureTag station={station} />
       </View>
       <CountTiles counts={station} />

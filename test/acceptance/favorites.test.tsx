@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { CITY_CENTER } from '@/test/support/build-station';
-import { openAddressesTab, openFavorites, saveLabel } from '@/test/support/favorites-queries';
+import {
+  openAddressesTab,
+  openFavorites,
+  renderFavorites,
+  saveLabel,
+} from '@/test/support/favorites-queries';
 import { longPressMap, pressMarker } from '@/test/support/map-queries';
 import { pressButton, renderApp } from '@/test/support/render-app';
 
@@ -18,7 +23,7 @@ test('acceptance 4: a starred station appears in Favorites after a restart', asy
 });
 
 test('acceptance 7: an address saved from Point Sheet appears in Favorites, and is gone once deleted', async () => {
-  await renderApp();
+  await renderFavorites({ initialUrl: '/' });
   await longPressMap(CITY_CENTER);
   await pressButton('Save address');
   await saveLabel('Studio');

@@ -112,3 +112,44 @@ test('edit mode scrolls under a finger that is not on a handle', async ({ openAp
   await expect(app.getControl('Rename Stop 1')).not.toBeInViewport();
   expect(await listRowTitles(app)).toEqual(MANY_LABELS.slice(0, 30));
 });
+
+test('a row held at the bottom edge scrolls the list and drops beyond the first screen', async ({
+  openApp,
+}) => {
+  const app = await openApp({ storageItems: buildStorageItems(MANY_LABELS.slice(0, 30)) });
+  await openEditMode(app, 'Stations');
+  const handleBox = (await getHandle(app, 'Stop 1').boundingBox())!;
+  const tabBarBox = (await app.getControl('Favorites').boundingBox())!;
+  const x = handleBox.x + handleBox.width / 2;
+  const session = await app.page.context().newCDPSession(app.page);
+  const dispatchTouch = (type: 'touchStart' | 'touchMove', y: number) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y }] });
+
+  await dispatchTouch('touchStart', handleBox.y + handleBox.height / 2);
+  await app.waitForIdle();
+  for (let y = handleBox.y + handleBox.height; y < tabBarBox.y; y += 20) {
+    await dispatchTouch('touchMove', y);
+  }
+  await expect(app.getControl('Rename Stop 30')).toBeInViewport();
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
+  await app.waitForIdle();
+  const storedIndex = await app.evaluateStores(({ favoriteStations }) =>
+    favoriteStations.getState().favorites.findIndex((favorite) => favorite.label === 'Stop 1'),
+  );
+  expect(storedIndex).toBeGreaterThan(25);
+});
+
+test('swiping the label sheet away keeps the typed text behind a question', async ({ openApp }) => {
+  const app = await openApp({ storageItems: buildStorageItems(LABELS) });
+  await openEditMode(app, 'Addresses');
+  await app.tap('Rename Work');
+  const field = app.page.getByRole('textbox', { name: 'Label' });
+  await field.fill('Office');
+
+  await app.drag(app.page.getByRole('heading', { name: 'Rename address' }), { x: 0, y: 280 });
+  await app.tap('Keep editing');
+
+  await expect(field).toHaveValue('Office');
+  await expect(field).toBeInViewport();
+});

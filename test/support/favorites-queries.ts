@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import type { FavoriteStation } from '@/lib/favorites/favorite-station-store';
 import type { SavedAddress } from '@/lib/favorites/saved-address-store';
 import { encodeEntries, FAVORITE_STATIONS_KEY, SAVED_ADDRESSES_KEY } from './build-favorites';
@@ -18,6 +19,8 @@ export function renderFavorites({
   initialUrl = '/favorites',
   ...phoneOptions
 }: RenderFavoritesOptions = {}) {
+  // Drag auto-scroll needs a native view tag, which the test renderer does not have.
+  jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
   const phone = createPresetPhone(phoneOptions);
   phone.storage.items.set(FAVORITE_STATIONS_KEY, encodeEntries(favorites));
   phone.storage.items.set(SAVED_ADDRESSES_KEY, encodeEntries(addresses));

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import type { AppStores } from '@/lib/create-app-stores';
 import type { OrderedEntry } from '@/lib/favorites/ordered-list';
 import {
