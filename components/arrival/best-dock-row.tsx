@@ -21,7 +21,7 @@ export function BestDockRow({ watch }: { watch: ArrivalWatch }): ReactNode {
   if (!best) {
     const shortage = stations.length === 0 || isStale ? 'docksUnknown' : 'docksFull';
     const sentences = [
-      t('arrival.panel.keepsChecking', { label: watch.label }),
+      t('arrival.panel.keepsChecking'),
       watch.minDocks > 1 && t('arrival.minimumNote', { minDocks: watch.minDocks }),
     ];
     return (

@@ -8,9 +8,11 @@ import { Text } from '@/components/ui/text';
 import { TintedView } from '@/components/ui/tinted-view';
 import { Touchable } from '@/components/ui/touchable';
 import { getCountColor } from '@/constants/count-appearance';
+import type { ColorName } from '@/constants/theme';
 import { useAppStores } from '@/hooks/use-app-stores';
 import { useDataAgeText } from '@/hooks/use-data-age-text';
 import { useFavoriteStation } from '@/hooks/use-favorite-station';
+import { useIsCompactLayout } from '@/hooks/use-is-compact-layout';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { useStationState, type StationSummary } from '@/hooks/use-stations';
 import type { ArrivalWatch } from '@/lib/arrival/arrival-watch';
@@ -29,6 +31,8 @@ export function RouteSummary({ watch, station }: RouteSummaryProps): ReactNode {
   const describeOffset = useOffsetDescriber(watch);
   const rider = useStore(position, (state) => state.stablePoint);
   const dataAgeText = useDataAgeText();
+  const isStale = useStationState((state) => state.isStale);
+  const isCompact = useIsCompactLayout();
   const name = useFavoriteStation(station.id).label ?? station.name;
 
   const offset = describeOffset(getDistanceM(watch, station));
@@ -37,29 +41,31 @@ export function RouteSummary({ watch, station }: RouteSummaryProps): ReactNode {
     rider && t('arrival.panel.toRide', { distance: formatDistance(getDistanceM(rider, station)) });
   const details = [rideText, dataAgeText].filter(Boolean).join(' · ');
   const docksText = t('stations.count.docks', { count: station.docks });
+  const countColor = getCountColor('docks', station.docks, isStale);
+  const compactDetails = isStale ? dataAgeText : rideText;
 
   return (
     <View className="gap-3 p-3.5">
       <Touchable
         onPress={() => arrival.frameWatch()}
         label={[heading, name, docksText, details].join(', ')}
-        className="flex-row flex-wrap items-center gap-x-3 gap-y-2"
+        className="flex-row items-center gap-3"
       >
-        <View className="grow basis-[8rem] gap-0.5 pl-0.5">
-          <Text variant="label" color="dock" numberOfLines={2}>
-            {heading}
+        <View className="flex-1 gap-0.5 pl-0.5">
+          <Text variant="label" color={isCompact ? countColor : 'dock'} numberOfLines={2}>
+            {isCompact ? docksText : heading}
           </Text>
-          <Text variant="heading" numberOfLines={2}>
+          <Text variant={isCompact ? 'row' : 'heading'} numberOfLines={2}>
             {name}
           </Text>
           <View className="flex-row items-center gap-1">
             <DirectionArrow lat={station.lat} lon={station.lon} />
             <Text variant="secondary" color="textMuted" className="shrink">
-              {details}
+              {isCompact ? compactDetails : details}
             </Text>
           </View>
         </View>
-        <DockCount count={station.docks} />
+        {!isCompact && <DockCount count={station.docks} color={countColor} />}
       </Touchable>
       <ButtonRow>
         <Button
@@ -69,7 +75,7 @@ export function RouteSummary({ watch, station }: RouteSummaryProps): ReactNode {
           onPress={arrival.cancelWatch}
         />
         <Button
-          icon="directions"
+          icon={isCompact ? undefined : 'directions'}
           className="shrink grow-[8]"
           label={t('directions.title')}
           onPress={arrival.openNavigation}
@@ -79,13 +85,11 @@ export function RouteSummary({ watch, station }: RouteSummaryProps): ReactNode {
   );
 }
 
-function DockCount({ count }: { count: number }): ReactNode {
+function DockCount({ count, color }: { count: number; color: ColorName }): ReactNode {
   const { t } = useLocalizer();
-  const isStale = useStationState((state) => state.isStale);
-  const color = getCountColor('docks', count, isStale);
 
   return (
-    <TintedView color={color} className="max-w-[6rem] items-center rounded-control px-3 py-2">
+    <TintedView color={color} className="max-w-[36%] items-center rounded-control px-3 py-2">
       <Text variant="title" color={color} style={{ fontVariant: ['tabular-nums'] }}>
         {count}
       </Text>

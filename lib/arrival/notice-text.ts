@@ -21,7 +21,7 @@ export function describeOffset(
   if (distanceM < SAME_SPOT_DISTANCE_M) return t('arrival.offset.none');
   const distance = formatDistance(distanceM);
   return label === null
-    ? t('map.point.fromPin', { distance })
+    ? t('arrival.offset.pin', { distance })
     : t('arrival.offset.distance', { distance, label });
 }
 

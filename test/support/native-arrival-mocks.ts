@@ -36,12 +36,10 @@ export function setNotificationPermission(response: {
   granted: boolean;
   canAskAgain: boolean;
 }) {
-  jest
-    .mocked(Notifications.getPermissionsAsync)
-    .mockResolvedValue({
-      ...response,
-      expires: 'never',
-    } as Notifications.NotificationPermissionsStatus);
+  jest.mocked(Notifications.getPermissionsAsync).mockResolvedValue({
+    ...response,
+    expires: 'never',
+  } as Notifications.NotificationPermissionsStatus);
 }
 
 /** Runs a defined task as the system does, and resolves when the task has finished. */

@@ -44,7 +44,7 @@ describe('on the way', () => {
     const { setPhoneState } = await renderRide();
     await setPhoneState({ isAppActive: false, notifications: 'denied' });
     await setPhoneState({ isAppActive: true });
-    expect(screen.getByText(/Notifications are off/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Notifications are off/ })).toBeOnTheScreen();
   });
 });
 

@@ -1,0 +1,9 @@
+import { useWindowDimensions } from 'react-native';
+
+const MIN_REGULAR_WIDTH_DP = 350;
+
+/** True on a narrow phone or with large text, where a card over the map has to say less. */
+export function useIsCompactLayout(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_REGULAR_WIDTH_DP;
+}
