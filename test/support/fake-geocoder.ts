@@ -12,7 +12,7 @@ import type { AddressParts, Geocoder } from '@/lib/geocoding/geocoder';
 import { FAKE_CITIES } from './fake-geocoder-cities';
 
 /** The latency of each request while `geocoderFault` is "slow". */
-export const SLOW_GEOCODER_DELAY_MS = 3000;
+const SLOW_GEOCODER_DELAY_MS = 3000;
 
 const CITY_RADIUS_M = 40_000;
 const STREET_SPACING_M = 160;
