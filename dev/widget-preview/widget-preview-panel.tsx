@@ -15,7 +15,7 @@ import { renderWidgetElement } from './widget-element';
 
 const GUTTER_DP = 16;
 /** About two launcher cells. */
-const HEIGHT_DP = 206;
+const HEIGHT_DP = 180;
 
 interface WidgetPreviewProps {
   phone: StandInPhone;

@@ -35,6 +35,8 @@ export interface WidgetCount {
 
 export interface WidgetRow {
   name: string;
+  /** A long name is then shortened in the middle: the number tells stations on a street apart. */
+  endsWithNumber: boolean;
   /** Null for an approximate position, from which a distance in meters would mislead. */
   distance: string | null;
   counts: WidgetCount[];
@@ -146,6 +148,7 @@ function buildRow({ station, distanceM }: RankedStation, context: Context): Widg
   });
   return {
     name,
+    endsWithNumber: /\d$/.test(name),
     distance,
     counts,
     modeCounts: counts.filter(({ kind }) => (kind === 'docks') === (snapshot.mode === 'docks')),

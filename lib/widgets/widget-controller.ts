@@ -5,7 +5,6 @@ import type { NetworkStore } from '@/lib/networks/network-store';
 import type { Services } from '@/lib/services';
 import type { SettingsStore } from '@/lib/settings/settings';
 import type { StationStore } from '@/lib/stations/station-store';
-import { buildWidgetContent } from './widget-content';
 import { createWidgetPositionSource, type WidgetPositionDependencies } from './widget-position';
 import { trimSnapshot, type WidgetSnapshot } from './widget-snapshot';
 
@@ -27,7 +26,6 @@ export interface WidgetController {
   loadSnapshot(): Promise<WidgetSnapshot>;
   /** Locates the rider and fetches the station status first. */
   refreshSnapshot(): Promise<WidgetSnapshot>;
-  getNearestStationsText(): Promise<string>;
 }
 
 /** Keeps the home-screen widgets in step with the stores. */
@@ -106,12 +104,5 @@ export function createWidgetController(dependencies: Dependencies): WidgetContro
     store.subscribe(publishIfActive);
   }
 
-  return {
-    loadSnapshot,
-    refreshSnapshot,
-    async getNearestStationsText() {
-      const snapshot = await refreshSnapshot();
-      return buildWidgetContent(snapshot, services.clock.getNow()).spokenText;
-    },
-  };
+  return { loadSnapshot, refreshSnapshot };
 }

@@ -5,7 +5,7 @@ test('a widget row opens its station in an app that was closed', async ({ openAp
   const app = await openApp();
   await app.evaluatePreview((preview) => preview.killApp());
   const row = app.page.getByRole('region', { name: 'Small widget' }).getByRole('button').nth(1);
-  const stationName = (await row.getAttribute('aria-label'))!.replace(/, \d+\sm:.*/, '');
+  const stationName = (await row.getAttribute('aria-label'))!.split(' is ')[0];
 
   await app.tap(row);
 

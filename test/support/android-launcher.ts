@@ -5,7 +5,7 @@ import { createAppStores } from '@/lib/create-app-stores';
 import { createWidgetTaskHandler } from '@/widgets/android/widget-task-handler';
 import type { TestPhone } from './test-phone';
 
-export const SMALL_WIDGET = { widgetName: 'NearestStations', widgetId: 1, width: 150, height: 200 };
+export const SMALL_WIDGET = { widgetName: 'NearestStations', widgetId: 1, width: 160, height: 200 };
 export const MEDIUM_WIDGET = { ...SMALL_WIDGET, widgetId: 2, width: 340 };
 
 /** A view as the library describes it to Android. */

@@ -42,7 +42,8 @@ test('a row links to its station and reads as one sentence', async () => {
 
   expect(row!.props).toMatchObject({
     clickActionData: { uri: 'dockbell://station?id=218&network=barcelona' },
-    accessibilityLabel: 'València, 284, 120\u00a0m: 7 mechanical bikes, 4 e-bikes, 13 free docks',
+    accessibilityLabel:
+      'València, 284 is 120\u00a0m away: 7 mechanical bikes, 4 e-bikes, 13 free docks',
   });
 });
 

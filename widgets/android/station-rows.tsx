@@ -22,7 +22,8 @@ export function StationRow({
   mode,
   widgetStyle,
 }: RowProps & { mode: WidgetMode }): ReactElement {
-  const SmallRow = mode === 'docks' ? SmallDockRow : SmallBikeRow;
+  const SmallRow =
+    mode === 'docks' && !widgetStyle.isNarrow ? SmallDockRow : SmallRowWithCountsBelow;
   const Row = widgetStyle.size === 'small' ? SmallRow : MediumRow;
   return (
     <FlexWidget
@@ -44,7 +45,7 @@ export function StationRow({
 
 const LINE_STYLE = { width: 'match_parent', flexDirection: 'row', alignItems: 'center' } as const;
 
-function SmallBikeRow({ row, widgetStyle }: RowProps): ReactElement {
+function SmallRowWithCountsBelow({ row, widgetStyle }: RowProps): ReactElement {
   return (
     <FlexWidget style={{ width: 'match_parent' }}>
       <StationName row={row} widgetStyle={widgetStyle} />
@@ -80,11 +81,9 @@ function MediumRow({ row, widgetStyle }: RowProps): ReactElement {
     <FlexWidget style={LINE_STYLE}>
       <FlexWidget style={{ ...FILL_WIDTH, marginRight: 6 }}>
         <StationName row={row} widgetStyle={widgetStyle} />
-        {widgetStyle.hasTwoLineRows && distance}
+        {widgetStyle.isNarrow && distance}
       </FlexWidget>
-      {!widgetStyle.hasTwoLineRows && (
-        <FlexWidget style={{ marginRight: 10 }}>{distance}</FlexWidget>
-      )}
+      {!widgetStyle.isNarrow && <FlexWidget style={{ marginRight: 10 }}>{distance}</FlexWidget>}
       {row.counts.map((count) => (
         <Count key={count.kind} count={count} width={38} widgetStyle={widgetStyle} />
       ))}
@@ -99,8 +98,7 @@ function StationName({ row, widgetStyle }: RowProps): ReactElement {
       fontSize={13}
       fontWeight="600"
       color="text"
-      // Stations on one street differ only in the number at the end.
-      truncate="MIDDLE"
+      truncate={row.endsWithNumber ? 'MIDDLE' : 'END'}
       widgetStyle={widgetStyle}
     />
   );

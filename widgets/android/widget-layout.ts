@@ -3,9 +3,10 @@ import type { WidgetSize } from '@/lib/widgets/widget-snapshot';
 
 const MEDIUM_MIN_WIDTH_DP = 250;
 
-/** Below this width, a one-line row leaves too little room for the station name. */
-const SINGLE_LINE_MIN_WIDTH_DP = 320;
-const TWO_LINE_MIN_HEIGHT_DP = 205;
+/** Below these widths, the default row leaves too little room for the station name. */
+const NARROW_WIDTHS_DP = { small: 155, medium: 320 };
+/** The height that five rows of two lines need. */
+const NARROW_MEDIUM_MIN_HEIGHT_DP = 215;
 
 /** The dimensions that each layout needs at scale 1. */
 const BASE_DIMENSIONS_DP = {
@@ -23,8 +24,8 @@ export interface WidgetDimensions {
 
 export interface WidgetLayout {
   size: WidgetSize;
-  /** Whether a medium row shows the distance below the name. */
-  hasTwoLineRows: boolean;
+  /** Moves the dock count of a small row, or the distance of a medium row, below the name. */
+  isNarrow: boolean;
   /** Multiplies text and icon sizes. */
   scale: number;
 }
@@ -41,7 +42,6 @@ export function getWidgetLayout(
   const size = width >= MEDIUM_MIN_WIDTH_DP ? 'medium' : 'small';
   const base = BASE_DIMENSIONS_DP[size];
   const scale = Math.max(MIN_SCALE, Math.min(fontScale, width / base.width, height / base.height));
-  const hasTwoLineRows =
-    width < SINGLE_LINE_MIN_WIDTH_DP * scale && height >= TWO_LINE_MIN_HEIGHT_DP * scale;
-  return { size, hasTwoLineRows, scale };
+  const fitsTwoLines = size === 'small' || height >= NARROW_MEDIUM_MIN_HEIGHT_DP * scale;
+  return { size, isNarrow: fitsTwoLines && width < NARROW_WIDTHS_DP[size] * scale, scale };
 }

@@ -39,6 +39,15 @@ describe('rows', () => {
     expect(row!.counts.map(({ kind }) => kind)).toEqual(expectedKinds);
   });
 
+  test.each([
+    ['Gran Via, 1062', true],
+    ['Broadway & W 25 St', false],
+  ])('the name "%s" has endsWithNumber %s', (name, endsWithNumber) => {
+    const snapshot = buildWidgetSnapshot({}, { stations: [buildStation({ name })] });
+
+    expect(buildContent(snapshot).rows[0]).toMatchObject({ endsWithNumber });
+  });
+
   test('a zero count is grey', () => {
     const { counts } = buildContent(buildWidgetSnapshot()).rows[1]!;
 
@@ -114,9 +123,9 @@ describe('spoken text', () => {
   test('names 3 stations with distances and counts', () => {
     expect(buildContent(buildWidgetSnapshot()).spokenText.split('\n')).toEqual([
       'Nearest stations:',
-      'València, 284, 120\u00a0m: 7 mechanical bikes, 4 e-bikes, 13 free docks.',
-      'Balmes, 72, 150\u00a0m: 1 mechanical bike, 0 e-bikes, 25 free docks.',
-      'Pau Claris, 114, 190\u00a0m: 23 mechanical bikes, 6 e-bikes, 1 free dock.',
+      'València, 284 is 120\u00a0m away: 7 mechanical bikes, 4 e-bikes, 13 free docks.',
+      'Balmes, 72 is 150\u00a0m away: 1 mechanical bike, 0 e-bikes, 25 free docks.',
+      'Pau Claris, 114 is 190\u00a0m away: 23 mechanical bikes, 6 e-bikes, 1 free dock.',
     ]);
   });
 
@@ -132,6 +141,6 @@ describe('spoken text', () => {
   test('gives rough distances from an approximate position', () => {
     const { spokenText } = buildContent(buildWidgetSnapshot({ position: COARSE_POSITION }));
 
-    expect(spokenText).toContain('València, 284, under 1\u00a0km:');
+    expect(spokenText).toContain('València, 284 is under 1\u00a0km away:');
   });
 });

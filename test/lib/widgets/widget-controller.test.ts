@@ -143,20 +143,20 @@ describe('position', () => {
   });
 });
 
-describe('getNearestStationsText', () => {
+describe('refreshSnapshot', () => {
   test('fetches the status first', async () => {
     const { phone, stores } = await launchPhone();
     phone.feed.updateStation('218', { docks: 2 });
 
-    expect(await stores.widgets.getNearestStationsText()).toContain('4 e-bikes, 2 free docks');
+    expect((await stores.widgets.refreshSnapshot()).data?.stations[0]?.docks).toBe(2);
   });
 
-  test('answers at the timeout when no fix arrives', async () => {
+  test('resolves at the timeout when no fix arrives', async () => {
     const { phone, stores } = await launchPhone({ riderPoint: null });
 
-    const text = stores.widgets.getNearestStationsText();
+    const snapshot = stores.widgets.refreshSnapshot();
     await phone.clock.advance(LOCATE_TIMEOUT_MS);
 
-    expect(await text).toContain('Location needed');
+    expect((await snapshot).position).toBeNull();
   });
 });
