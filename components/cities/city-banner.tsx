@@ -17,7 +17,8 @@ export function CityBanner(): ReactNode {
   const { requestSwitch, confirmationSheet } = useCitySwitch();
   const access = useForegroundAccess();
   const isIntroVisible = useIsLocationIntroVisible();
-  const isPositionExpected = access === 'loading' || access === 'granted' || isIntroVisible;
+  // In the other states LocationBanner or the introduction is already asking for a position.
+  const isLocationDeclined = access === 'denied' || (access === 'undetermined' && !isIntroVisible);
 
   if (offeredNetwork) {
     const city = getCityName(offeredNetwork, language);
@@ -40,7 +41,7 @@ export function CityBanner(): ReactNode {
     );
   }
 
-  if (!hasDefaultCityNotice || isPositionExpected) return null;
+  if (!hasDefaultCityNotice || !isLocationDeclined) return null;
   return (
     <Banner
       icon="location-city"

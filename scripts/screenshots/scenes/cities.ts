@@ -37,5 +37,4 @@ export const scenes: Scene[] = [
     name: 'no-position',
     options: { phone: { foreground: 'denied', background: 'denied' } },
   },
-  { name: 'services-off', options: { phone: { areServicesEnabled: false } } },
 ];

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildDataBody } from '@/dev/feed-server/feed-bodies';
 import { parseDiscovery } from '@/lib/gbfs/discovery';
 import { FeedError } from '@/lib/gbfs/feed-error';
