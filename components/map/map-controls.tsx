@@ -1,5 +1,5 @@
 import { useCallback, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useStore } from 'zustand';
 import { RotatingView } from '@/components/position/rotating-view';
@@ -26,13 +26,20 @@ const RECENTER_APPEARANCES: Record<
   unavailable: { icon: 'near-me-disabled', color: 'textMuted' },
 };
 
-/** A column of map buttons. The compass comes and goes above `children`, so none of them moves. */
+/** In a shorter window the buttons form a row, which leaves the height to the banners. */
+const MIN_COLUMN_WINDOW_HEIGHT = 700;
+
+/** The round map buttons. The compass comes and goes before `children`, so none of them moves. */
 export function MapControls({ children }: { children?: ReactNode }): ReactNode {
   const isMapRotated = useStore(useAppStores().camera, ({ camera }) =>
     isRotated(camera.headingDeg),
   );
+  const isColumn = useWindowDimensions().height >= MIN_COLUMN_WINDOW_HEIGHT;
   return (
-    <View pointerEvents="box-none" className="gap-2">
+    <View
+      pointerEvents="box-none"
+      className={`gap-2 self-end pr-1 ${isColumn ? 'flex-col' : 'flex-row'}`}
+    >
       {isMapRotated && <CompassButton />}
       {children}
       <RecenterButton />

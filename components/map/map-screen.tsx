@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { use, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { TAB_BAR_HEIGHT } from '@/components/app/tab-navigator';
@@ -20,12 +20,15 @@ import { SelectionSheet } from './selection-sheet';
 import { ListButton } from './list-button';
 import { StationMarkers } from './station-markers';
 
+const TOP_MARGIN = 8;
 const PANEL_MARGIN = 12;
-const PANEL_POSITION = { left: PANEL_MARGIN, right: PANEL_MARGIN, bottom: PANEL_MARGIN };
+/** With less map than this between the top bar and a sheet, the top bar gives way. */
+const MIN_VISIBLE_MAP_HEIGHT = 120;
 
 export function MapScreen(): ReactNode {
   const { map, services } = useAppStores();
   const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
   const hasMap = use(MapPrimitivesContext) !== null;
   const hasSelection = useStore(map, (state) => state.selection !== null);
   const isFocused = useIsFocused();
@@ -34,10 +37,12 @@ export function MapScreen(): ReactNode {
   const [sheetHeight, setSheetHeight] = useState(0);
   useRiderSensors();
 
+  const topBarBottom = insets.top + TOP_MARGIN + topBarHeight;
+  const isTopBarHidden =
+    hasSelection && windowHeight - topBarBottom - sheetHeight < MIN_VISIBLE_MAP_HEIGHT;
   // A sheet covers the tab bar, which the map does not extend under.
   const sheetOverlap = sheetHeight - TAB_BAR_HEIGHT - insets.bottom;
   const panelOverlap = panelHeight + PANEL_MARGIN;
-  const bottomInset = hasSelection ? Math.max(sheetOverlap, panelOverlap) : panelOverlap;
 
   function dropPin(point: GeoPoint): void {
     services.haptics.playImpact();
@@ -48,8 +53,8 @@ export function MapScreen(): ReactNode {
     <View className="flex-1 bg-background">
       {hasMap ? (
         <MapCanvas
-          topInset={topBarHeight}
-          bottomInset={bottomInset}
+          topInset={isTopBarHidden ? insets.top : topBarBottom}
+          bottomInset={hasSelection ? Math.max(sheetOverlap, panelOverlap) : panelOverlap}
           onPress={map.clearSelection}
           onLongPress={dropPin}
         >
@@ -59,32 +64,39 @@ export function MapScreen(): ReactNode {
           <StationMarkers />
         </MapCanvas>
       ) : (
-        <MapUnavailable topInset={topBarHeight} bottomInset={panelOverlap} />
+        <MapUnavailable topInset={topBarBottom} bottomInset={panelOverlap} />
       )}
 
       <View
         pointerEvents="box-none"
-        className="absolute inset-x-0 top-0 px-4"
-        style={{ paddingTop: insets.top + 8 }}
-        onLayout={({ nativeEvent }) => setTopBarHeight(nativeEvent.layout.height)}
+        className="absolute inset-x-0 justify-between"
+        style={{ top: insets.top + TOP_MARGIN, bottom: PANEL_MARGIN }}
       >
-        <MapTopBar />
-      </View>
+        <View
+          aria-hidden={isTopBarHidden}
+          pointerEvents={isTopBarHidden ? 'none' : 'box-none'}
+          style={{ flexShrink: 1, opacity: isTopBarHidden ? 0 : 1 }}
+          onLayout={({ nativeEvent }) => setTopBarHeight(nativeEvent.layout.height)}
+        >
+          <MapTopBar />
+        </View>
 
-      {!hasSelection && (
-        <View pointerEvents="box-none" className="absolute gap-3" style={PANEL_POSITION}>
-          {hasMap && (
-            <View pointerEvents="box-none" className="items-end pr-1">
+        {!hasSelection && (
+          <View
+            pointerEvents="box-none"
+            style={{ gap: PANEL_MARGIN, paddingHorizontal: PANEL_MARGIN }}
+          >
+            {hasMap && (
               <MapControls>
                 <ListButton />
               </MapControls>
+            )}
+            <View onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}>
+              <MapPanel />
             </View>
-          )}
-          <View onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}>
-            <MapPanel />
           </View>
-        </View>
-      )}
+        )}
+      </View>
 
       {isFocused && <SelectionSheet onHeightChange={setSheetHeight} />}
     </View>

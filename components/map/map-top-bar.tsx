@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 import { StorageBanner } from '@/components/app/storage-banner';
 import { WatchBanner } from '@/components/arrival/watch-banner';
@@ -20,36 +20,45 @@ export function MapTopBar(): ReactNode {
   const hasSelection = useStore(useAppStores().map, (state) => state.selection !== null);
 
   return (
-    <View pointerEvents="box-none" className="gap-2">
-      <FloatingCard className="rounded-control">
-        <Touchable
-          label={t('map.search')}
-          className="min-h-12 flex-row items-center gap-3 px-3.5"
-          onPress={() => router.navigate('/search')}
-        >
-          <Icon name="search" color="textMuted" />
-          <Text
-            variant="row"
-            color="textMuted"
-            numberOfLines={1}
-            className="shrink"
-            style={{ fontWeight: '400' }}
+    <View pointerEvents="box-none" className="shrink">
+      <View pointerEvents="box-none" className="gap-2 px-4">
+        <FloatingCard className="rounded-control">
+          <Touchable
+            label={t('map.search')}
+            className="min-h-12 flex-row items-center gap-3 px-3.5"
+            onPress={() => router.navigate('/search')}
           >
-            {t('map.search')}
-          </Text>
-        </Touchable>
-      </FloatingCard>
-      <ModeToggle />
-      <StorageBanner isFloating />
-      {/* Above an open sheet, the remaining map area is needed for the selection. */}
-      {!hasSelection && (
-        <>
-          <WatchBanner />
-          <OfflineBanner />
-          <CityBanner />
-          <LocationBanner />
-        </>
-      )}
+            <Icon name="search" color="textMuted" />
+            <Text
+              variant="row"
+              color="textMuted"
+              numberOfLines={1}
+              className="shrink"
+              style={{ fontWeight: '400' }}
+            >
+              {t('map.search')}
+            </Text>
+          </Touchable>
+        </FloatingCard>
+        <ModeToggle />
+      </View>
+      {/* Scrolls only when the banners would otherwise reach the map buttons. */}
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={{ flexGrow: 0 }}
+        contentContainerStyle={{ gap: 8, paddingHorizontal: 16, paddingVertical: 8 }}
+      >
+        <StorageBanner isFloating />
+        {/* Above an open sheet, the remaining map area is needed for the selection. */}
+        {!hasSelection && (
+          <>
+            <WatchBanner />
+            <OfflineBanner />
+            <CityBanner />
+            <LocationBanner />
+          </>
+        )}
+      </ScrollView>
     </View>
   );
 }

@@ -82,7 +82,7 @@ function NearbyDockRow({
       className="min-h-14 flex-row items-center gap-3 px-3.5 py-2"
     >
       <View className="flex-1">
-        <Text variant="row" numberOfLines={2}>
+        <Text variant="row" numberOfLines={3}>
           {name}
         </Text>
         <Text variant="secondary" color="textMuted">

@@ -40,15 +40,15 @@ export function StationAvailability({ station }: { station: Station }): ReactNod
             accessible
             aria-label={t(`stations.count.${kind}`, { count })}
             color={color}
-            className="grow basis-[5.5rem] rounded-control px-3 py-2.5"
+            className="min-w-[86px] grow rounded-control p-2.5"
           >
-            <View className="flex-row items-center justify-between">
+            <View className="flex-row items-center justify-between gap-1">
               <Text variant="title" color={color} style={{ fontVariant: ['tabular-nums'] }}>
                 {count}
               </Text>
               <Icon name={COUNT_APPEARANCE[kind].icon} color={color} />
             </View>
-            <Text variant="label" color={color}>
+            <Text variant="caption" color={color} className="font-semibold">
               {t(`stations.sheet.kind.${kind}`)}
             </Text>
           </TintedView>

@@ -79,7 +79,7 @@ export const StationRow = memo(function StationRow({
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
         <View className="grow basis-[7rem] gap-0.5">
           <View className="flex-row items-center gap-1">
-            <Text variant="row" numberOfLines={2} className="shrink">
+            <Text variant="row" numberOfLines={3} className="shrink">
               {renderName(label ?? station.name)}
             </Text>
             {isFavorite && hasStar && <Icon name="star" size={15} color="favorite" />}
@@ -87,7 +87,7 @@ export const StationRow = memo(function StationRow({
           <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
             <View className="shrink flex-row items-center gap-1">
               {hasArrow && <DirectionArrow lat={station.lat} lon={station.lon} />}
-              <Text variant="secondary" color="textMuted" numberOfLines={2} className="shrink">
+              <Text variant="secondary" color="textMuted" className="shrink">
                 {distanceText}
                 {hasCode && ` · ${t('stations.code', { code: station.publicCode })}`}
                 {label !== null && <> · {renderName(station.name)}</>}

@@ -39,7 +39,7 @@ export function Banner({
     >
       <IconTile name={icon} color={color} />
       <View className="min-h-12 flex-1 flex-row flex-wrap content-center items-center gap-x-2 gap-y-1">
-        <View className="grow basis-[7.5rem] py-0.5">
+        <View className="grow basis-[7rem] py-0.5">
           <Text className="font-semibold">{title}</Text>
           {!!message && (
             <Text variant="secondary" color="textMuted">

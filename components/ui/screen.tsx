@@ -40,7 +40,7 @@ export function StackHeader({ title, subtitle }: { title: string; subtitle?: str
         onPress={router.back}
       />
       <View className="flex-1">
-        <Text role="heading" variant="heading" numberOfLines={2}>
+        <Text role="heading" variant="heading" numberOfLines={3}>
           {title}
         </Text>
         {!!subtitle && (
