@@ -1,4 +1,8 @@
-import { BackHandler, TextInput } from 'react-native';
+import { BackHandler, Dimensions, TextInput } from 'react-native';
+
+const BASE_FONT_SIZE = 16;
+
+let fontScale = 1;
 
 type BackListener = () => boolean | null | undefined;
 
@@ -20,6 +24,11 @@ export function installBrowserShims(): void {
     { capture: true },
   );
 
+  // Each resize resets `fontScale` to 1. This listener precedes those of useWindowDimensions.
+  Dimensions.addEventListener('change', () => {
+    Dimensions.get('window').fontScale = fontScale;
+  });
+
   // BottomSheetTextInput calls this on blur.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 
@@ -27,4 +36,11 @@ export function installBrowserShims(): void {
   HTMLInputElement.prototype.focus = function focusWithoutScrolling(): void {
     HTMLElement.prototype.focus.call(this, { preventScroll: true });
   };
+}
+
+/** Emulates the system font scale. The app's type is in rem, so the root font size scales it. */
+export function applyTextScale(textScale: number): void {
+  fontScale = textScale;
+  document.documentElement.style.fontSize = `${BASE_FONT_SIZE * textScale}px`;
+  window.visualViewport?.dispatchEvent(new Event('resize'));
 }

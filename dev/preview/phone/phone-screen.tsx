@@ -2,14 +2,13 @@ import { useLayoutEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { AppRoot } from '@/components/app/app-root';
 import { standInMapPrimitives } from '@/dev/map/stand-in-map-primitives';
+import { applyTextScale } from '../browser-shims';
 import type { Preview } from '../preview';
 import { HomeScreen } from './home-screen';
 import { NotificationBanners } from './notification-banners';
 import { PermissionDialog } from './permission-dialog';
 import './phone.css';
 import { SystemBars } from './system-bars';
-
-const BASE_FONT_SIZE = 16;
 
 /** The whole display of the stand-in phone: the app, and the system UI above it. */
 export function PhoneScreen({ preview }: { preview: Preview }): ReactNode {
@@ -18,11 +17,10 @@ export function PhoneScreen({ preview }: { preview: Preview }): ReactNode {
   const textScale = useStore(preview.settings, (settings) => settings.textScale);
   const os = useStore(preview.phone.state, (state) => state.os);
 
-  // The app's type scale is in rem, so the root font size acts as the system font scale.
+  useLayoutEffect(() => applyTextScale(textScale), [textScale]);
   useLayoutEffect(() => {
-    document.documentElement.style.fontSize = `${BASE_FONT_SIZE * textScale}px`;
     document.documentElement.dataset.os = os;
-  }, [textScale, os]);
+  }, [os]);
 
   return (
     <>
