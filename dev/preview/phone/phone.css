@@ -126,7 +126,7 @@ html[data-os] * {
   display: flex;
   flex-direction: column;
   gap: 20px;
-  padding: calc(var(--inset-top) + 130px) 14px calc(var(--inset-bottom) + 12px);
+  padding: calc(var(--inset-top) + 175px) 14px calc(var(--inset-bottom) + 12px);
   overflow-y: auto;
   background: linear-gradient(160deg, #9cccb4, #5f93b8 55%, #6d5cab);
   pointer-events: auto;
