@@ -54,7 +54,7 @@ export interface OrderedList<Entry> extends StoreApi<OrderedListState<Entry>> {
   appendEntry(fields: Omit<Entry, 'networkId' | 'sortOrder' | 'createdAt'>): void;
   updateEntry(id: string, changes: Partial<Entry>): void;
   moveEntry(id: string, toIndex: number): void;
-  /** Returns a function that restores the entry at its index, replacing one added since. */
+  /** Returns a function that restores the entry at its index. */
   removeEntry(id: string): UndoRemoval;
 }
 
@@ -104,6 +104,16 @@ export function createOrderedList<Entry extends OrderedEntry>(
     return insertAt(entries, index, resolveConflicts?.(entry, entries) ?? entry);
   }
 
+  /** Replaces an entry with the same id that was added since, but not an older, stored one. */
+  function restoreEntry(entry: Entry, index: number): void {
+    changeEntries(entry.networkId, (entries) => {
+      const existingEntry = entries.find((other) => getId(other) === getId(entry));
+      if (existingEntry && existingEntry.createdAt < entry.createdAt) return entries;
+      const otherEntries = entries.filter((other) => other !== existingEntry);
+      return insertEntry(otherEntries, index, entry);
+    });
+  }
+
   return {
     ...store,
     appendEntry(fields) {
@@ -137,11 +147,7 @@ export function createOrderedList<Entry extends OrderedEntry>(
           (entry) => getId(entry) !== id || entry.createdAt !== removedEntry.createdAt,
         ),
       );
-      return () =>
-        changeEntries(removedEntry.networkId, (entries) => {
-          const otherEntries = entries.filter((entry) => getId(entry) !== id);
-          return insertEntry(otherEntries, index, removedEntry);
-        });
+      return () => restoreEntry(removedEntry, index);
     },
   };
 }

@@ -103,6 +103,17 @@ describe('a toggle before hydration', () => {
 
     expect(getFavorites(await restartApp(phone))).toEqual([STORED_FAVORITE]);
   });
+
+  it('keeps the label of a stored favorite when that toggle is undone', async () => {
+    const phone = createPhoneWith(STORED_FAVORITE);
+    const { favoriteStations } = createAppStores(phone.startProcess());
+    favoriteStations.addFavorite(FIRST);
+
+    const undoRemoval = favoriteStations.removeFavorite(FIRST.id);
+    undoRemoval();
+
+    expect(getFavorites(await restartApp(phone))).toEqual([STORED_FAVORITE]);
+  });
 });
 
 describe('renaming', () => {
