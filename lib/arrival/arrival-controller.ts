@@ -64,7 +64,7 @@ type Dependencies = WatchRunnerDependencies &
 
 export function createArrivalController(dependencies: Dependencies): ArrivalController {
   const { services, records, settings, savedAddresses, network, stations } = dependencies;
-  const { directions, map, toasts, locale } = dependencies;
+  const { directions, map, toasts, locale, device } = dependencies;
   const runner = createWatchRunner(dependencies);
   const store = createStore<ArrivalState>(() => ({
     watch: null,
@@ -83,6 +83,10 @@ export function createArrivalController(dependencies: Dependencies): ArrivalCont
     cancelRetentionTimer = services.clock.startTimer(ROUTE_RETENTION_MS, () =>
       setRouteRetained(false),
     );
+  }
+
+  function isInSelectedNetwork(watch: ArrivalWatch): boolean {
+    return watch.networkId === network.getState().network.id;
   }
 
   function getRouteStation(watch: ArrivalWatch): Station | undefined {
@@ -162,7 +166,7 @@ export function createArrivalController(dependencies: Dependencies): ArrivalCont
     await Promise.all([runner.waitUntilIdle(), stations.load()]);
 
     const { watch } = store.getState();
-    if (watch?.id !== watchId || watch.networkId !== network.getState().network.id) return;
+    if (watch?.id !== watchId || !isInSelectedNetwork(watch)) return;
     if (!isMonitoring(watch) && stationId === null) {
       // Point Sheet lists the nearest free docks and can start the route again.
       if (kind !== 'expired') map.selectPoint(watch);
@@ -173,13 +177,18 @@ export function createArrivalController(dependencies: Dependencies): ArrivalCont
     if (action === 'directions') await openNavigation();
   }
 
-  runner.record.subscribe(({ value: watch }) => {
+  function publishWatch(watch: ArrivalWatch | null): void {
     const previous = store.getState().watch;
-    if (watch === previous) return;
-    const hasJustEnded = previous && watch && isMonitoring(previous) && !isMonitoring(watch);
+    if (!watch || watch === previous) return;
+    const hasJustEnded = previous !== null && isMonitoring(previous) && !isMonitoring(watch);
     // A route that ended unseen is not brought back when the rider next opens the app.
-    setRouteRetained(Boolean(hasJustEnded) && dependencies.device.getState().isActive);
+    setRouteRetained(hasJustEnded && device.getState().isActive && isInSelectedNetwork(watch));
     store.setState({ watch });
+  }
+
+  runner.record.subscribe(({ value }) => publishWatch(value));
+  network.subscribe((state, previous) => {
+    if (state.network !== previous.network) setRouteRetained(false);
   });
   connectWatchInputs(dependencies, runner);
   services.notifier.subscribeToResponses(handleResponse);

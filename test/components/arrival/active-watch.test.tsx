@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { convertToLatLng } from '@/lib/geo/geo-point';
+import { convertToLatLng, getDistanceM } from '@/lib/geo/geo-point';
 import { MINUTE_MS } from '@/lib/time';
 import {
   BEST_STATION,
@@ -8,7 +8,7 @@ import {
   listBackgroundWork,
   NEXT_STATION,
 } from '@/test/support/arrival-ride';
-import { listCircles, listPolylines } from '@/test/support/map-queries';
+import { getMapCamera, listCircles, listPolylines, panMapTo } from '@/test/support/map-queries';
 import { pressButton } from '@/test/support/render-app';
 import { renderRide } from '@/test/support/render-ride';
 
@@ -83,6 +83,13 @@ describe('after the alert', () => {
     expect(phone.state.getState().openedUrls.at(-1)).toMatch(
       new RegExp(`${BEST_STATION.lon.toFixed(6)}.*cycling$`),
     );
+  });
+
+  it('brings the route back into view when its card is tapped', async () => {
+    await renderRoute();
+    await panMapTo(getPointOnRoute(3000));
+    await pressButton(/^Dock here/);
+    expect(getDistanceM(getMapCamera().center, BEST_STATION)).toBeLessThan(400);
   });
 
   it('ends with Done', async () => {

@@ -1,5 +1,6 @@
 import { NETWORKS } from '@/constants/networks';
 import type { PhoneState } from '@/dev/stand-ins/phone-state';
+import { getShownWatch } from '@/lib/arrival/watch-display';
 import { updateSettings } from '@/lib/settings/settings';
 import { MINUTE_MS, SECOND_MS } from '@/lib/time';
 import {
@@ -75,6 +76,14 @@ it('is cancelled by a change of network', async () => {
   await flushPromises();
   expect(getWatch()?.state).toBe('cancelled');
   expect(listBackgroundWork(phone)).toEqual([]);
+});
+
+it('shows no route from the previous network', async () => {
+  const { stores, startWatch } = await createRide({ riderPoint: getPointOnRoute(300) });
+  await startWatch();
+  stores.network.selectNetwork(NETWORKS[1]!);
+  await flushPromises();
+  expect(getShownWatch(stores.arrival.getState())).toBeNull();
 });
 
 it.each<[string, Partial<PhoneState>]>([
