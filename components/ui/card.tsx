@@ -1,7 +1,7 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-export function Separator(): ReactNode {
+function Separator(): ReactNode {
   return <View className="h-px bg-separator" />;
 }
 
