@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { StationRow } from '@/components/stations/station-row';
 import { StationRowSkeleton } from '@/components/stations/station-row-skeleton';
@@ -36,12 +37,10 @@ export function NearestStationsScreen(): ReactNode {
   return (
     <Screen>
       <StackHeader title={t('widgets.gallery.name')} />
-      <ScreenScrollView>
-        <Answer
-          key={`${retryCount}-${isLocationBlocked}`}
-          onRetry={() => setRetryCount(retryCount + 1)}
-        />
-      </ScreenScrollView>
+      <Answer
+        key={`${retryCount}-${isLocationBlocked}`}
+        onRetry={() => setRetryCount(retryCount + 1)}
+      />
     </Screen>
   );
 }
@@ -50,6 +49,7 @@ export function NearestStationsScreen(): ReactNode {
 function Answer({ onRetry }: { onRetry: () => void }): ReactNode {
   const { widgets, locale, services } = useAppStores();
   const { t } = useLocalizer();
+  const insets = useSafeAreaInsets();
   const { status, speakText, stopSpeech } = useSpeech();
   const [answer, setAnswer] = useState<NearestStationsAnswer | null>(null);
 
@@ -67,18 +67,34 @@ function Answer({ onRetry }: { onRetry: () => void }): ReactNode {
     };
   }, [widgets, locale, services, speakText]);
 
-  if (!answer) return <AnswerSkeleton />;
-  if (answer.problem) return <AnswerProblemState problem={answer.problem} onRetry={onRetry} />;
+  if (!answer || answer.problem) {
+    return (
+      <ScreenScrollView>
+        {answer?.problem ? (
+          <AnswerProblemState problem={answer.problem} onRetry={onRetry} />
+        ) : (
+          <AnswerSkeleton />
+        )}
+      </ScreenScrollView>
+    );
+  }
 
   const isSpeaking = status === 'speaking';
   return (
-    <View className="grow gap-3 pt-2">
-      <StationCard stations={answer.stations} />
-      <Transcript text={answer.text} isSpeaking={isSpeaking} />
-      {status === 'failed' && (
-        <Notice icon="volume-off" message={t('actions.nearest.speechFailed')} />
-      )}
-      <View className="grow justify-end">
+    <>
+      <ScreenScrollView>
+        <View className="gap-3 pt-2">
+          {status === 'failed' && (
+            <Notice icon="volume-off" message={t('actions.nearest.speechFailed')} />
+          )}
+          <StationCard stations={answer.stations} />
+          <Transcript text={answer.text} isSpeaking={isSpeaking} />
+        </View>
+      </ScreenScrollView>
+      <View
+        className="border-t border-separator px-4 pt-3"
+        style={{ paddingBottom: insets.bottom + 12 }}
+      >
         <ButtonRow>
           <Button
             variant="secondary"
@@ -95,7 +111,7 @@ function Answer({ onRetry }: { onRetry: () => void }): ReactNode {
           />
         </ButtonRow>
       </View>
-    </View>
+    </>
   );
 }
 

@@ -41,6 +41,10 @@ function loadAdapters() {
     addListener: native.shortcuts.addListener,
     setItems: native.setItems,
   }));
+  // Jest cannot evaluate import() in a CommonJS module.
+  jest.doMock('@/platform/quick-actions', () => ({
+    loadQuickActions: async () => require('expo-quick-actions'),
+  }));
   jest.doMock('@bacons/apple-targets', () => ({
     ExtensionStorage: class {
       get = (key: string) => native.appGroup.get(key) ?? null;

@@ -49,8 +49,10 @@ export const scenes: Scene[] = [
   },
   {
     name: 'nearest-loading',
-    options: { phone: { riderPoint: null } },
-    run: (app) => app.openLink(NEAREST_STATIONS_LINK),
+    async run(app) {
+      await app.setPreviewSettings({ feedFault: 'slow' });
+      await app.openLink(NEAREST_STATIONS_LINK);
+    },
   },
   {
     name: 'nearest-failed',

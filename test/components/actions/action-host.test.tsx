@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { Linking } from 'react-native';
 import { SYSTEM_SETTINGS_URL } from '@/dev/stand-ins/stand-in-system';
 import { buildAddressLink, buildStationLink } from '@/lib/actions/action-links';
 import { storeAddresses, WORK } from '@/test/support/action-phone';
@@ -53,11 +54,11 @@ describe.each([
 });
 
 test('the router ignores the URL events that it subscribes to', async () => {
-  const addEventListener = jest.spyOn(require('expo-linking'), 'addEventListener');
+  const addEventListener = jest.spyOn(Linking, 'addEventListener');
   const { view } = await renderApp();
   const [, routerListener] = addEventListener.mock.lastCall;
 
-  await act(() => routerListener({ url: 'dockbell://cities' }));
+  await act(async () => routerListener({ url: 'dockbell://cities' }));
   await settleApp();
 
   expect(view.getPathname()).toBe('/');

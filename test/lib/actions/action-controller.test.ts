@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildAddressLink, buildStationLink, LINK_PATHS } from '@/lib/actions/action-links';
 import { createAppStores } from '@/lib/create-app-stores';
 import { findNetworkById } from '@/lib/networks/find-networks';

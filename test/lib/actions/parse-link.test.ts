@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildAddressLink, buildStationLink } from '@/lib/actions/action-links';
 import { parseLink } from '@/lib/actions/parse-link';
 import { redirectSystemPath } from '@/lib/actions/redirect-system-path';
