@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createAppStores, type AppStores } from '@/lib/create-app-stores';
 import { updateSettings } from '@/lib/settings/settings';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/lib/time';

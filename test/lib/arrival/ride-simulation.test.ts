@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getDistanceM, offsetPoint } from '@/lib/geo/geo-point';
 import { updateSettings } from '@/lib/settings/settings';
 import { SECOND_MS } from '@/lib/time';
