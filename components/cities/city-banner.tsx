@@ -11,14 +11,16 @@ import { useCitySwitch } from './use-city-switch';
 
 /** Offers the city that the rider is in, or names the default city until one is chosen. */
 export function CityBanner(): ReactNode {
-  const { network: networkStore } = useAppStores();
+  const { network: networkStore, position } = useAppStores();
   const { network, offeredNetwork, hasDefaultCityNotice } = useStore(networkStore);
   const { t, language } = useLocalizer();
   const { requestSwitch, confirmationSheet } = useCitySwitch();
   const access = useForegroundAccess();
   const isIntroVisible = useIsLocationIntroVisible();
-  // In the other states LocationBanner or the introduction is already asking for a position.
-  const isLocationDeclined = access === 'denied' || (access === 'undetermined' && !isIntroVisible);
+  const isLocating = useStore(position, (state) => state.isLocating);
+  // A position that is about to arrive chooses the city, so the notice would only flash.
+  const isPositionImminent =
+    access === 'loading' || isIntroVisible || (access === 'granted' && !isLocating);
 
   if (offeredNetwork) {
     const city = getCityName(offeredNetwork, language);
@@ -41,7 +43,7 @@ export function CityBanner(): ReactNode {
     );
   }
 
-  if (!hasDefaultCityNotice || !isLocationDeclined) return null;
+  if (!hasDefaultCityNotice || isPositionImminent) return null;
   return (
     <Banner
       icon="location-city"

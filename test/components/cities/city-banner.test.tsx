@@ -57,3 +57,14 @@ test('the default city is not named while the first position is expected', async
   await renderApp({ riderPoint: null });
   expect(screen.queryByText('Showing Barcelona')).toBeNull();
 });
+
+test('the default city is named while location services are off', async () => {
+  await renderApp({ areServicesEnabled: false });
+  expect(screen.getByText('Showing Barcelona')).toBeOnTheScreen();
+});
+
+test('the default city is named once the first position is overdue', async () => {
+  const { advanceClock } = await renderApp({ riderPoint: null });
+  await advanceClock(30_000);
+  expect(screen.getByText('Showing Barcelona')).toBeOnTheScreen();
+});
