@@ -19,6 +19,7 @@ import { SelectedPointOverlay } from './selected-point-overlay';
 import { SelectionSheet } from './selection-sheet';
 import { ListButton } from './list-button';
 import { StationMarkers } from './station-markers';
+import { StatusBarScrim } from './status-bar-scrim';
 
 const TOP_MARGIN = 8;
 const PANEL_MARGIN = 12;
@@ -57,15 +58,20 @@ export function MapScreen(): ReactNode {
           bottomInset={hasSelection ? Math.max(sheetOverlap, panelOverlap) : panelOverlap}
           onPress={map.clearSelection}
           onLongPress={dropPin}
+          overlays={
+            <>
+              <WatchOverlay />
+              <SelectedPointOverlay />
+            </>
+          }
         >
-          <WatchOverlay />
-          <SelectedPointOverlay />
           <SavedAddressPins />
           <StationMarkers />
         </MapCanvas>
       ) : (
         <MapUnavailable topInset={topBarBottom} bottomInset={panelOverlap} />
       )}
+      <StatusBarScrim height={insets.top + 2 * TOP_MARGIN} />
 
       <View
         pointerEvents="box-none"

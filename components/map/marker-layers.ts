@@ -1,10 +1,10 @@
-/** The `zIndex` of each kind of marker. The rider's dot lies under all of them. */
+/** The `zIndex` of each kind of marker. Where markers overlap, the highest receives the tap. */
 export const MARKER_LAYERS = {
+  cluster: 1,
+  rider: 5,
   emptyStation: 10,
   savedAddress: 15,
   station: 20,
-  cluster: 30,
-
   favoriteStation: 40,
   pin: 50,
   selectedStation: 60,

@@ -1,11 +1,13 @@
 import { memo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useMapPrimitives } from '@/components/map/map-primitives';
+import { MARKER_LAYERS } from '@/components/map/marker-layers';
 import { applyOpacity } from '@/constants/theme';
 import { useAppStores } from '@/hooks/use-app-stores';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { usePalette } from '@/hooks/use-palette';
 import { convertToLatLng } from '@/lib/geo/geo-point';
+import { MAX_CLUSTER_ZOOM } from '@/lib/map/marker-index';
 import type { Position } from '@/lib/position/location-provider';
 import { AppleRiderMarker, GoogleRiderMarker } from './rider-marker';
 import { useGlidingPoint } from './use-gliding-point';
@@ -18,7 +20,7 @@ export const RiderLayer = memo(function RiderLayer(): ReactNode {
 
 function RiderFix({ fix }: { fix: Position }): ReactNode {
   const { Circle } = useMapPrimitives();
-  const { position, services } = useAppStores();
+  const { position, map, services } = useAppStores();
   const { t } = useLocalizer();
   const palette = usePalette();
   const isStale = useStore(position, (state) => state.isStale);
@@ -28,6 +30,12 @@ function RiderFix({ fix }: { fix: Position }): ReactNode {
   const coordinate = convertToLatLng(useGlidingPoint(fix));
   const color = isStale ? palette.stale : palette.position;
   const RiderMarker = services.deviceInfo.os === 'ios' ? AppleRiderMarker : GoogleRiderMarker;
+
+  /** The dot lies above clusters and receives their taps, so it zooms in as they would. */
+  function expandClusters(): void {
+    const zoom = Math.round(map.getState().viewport?.zoom ?? Infinity);
+    if (zoom <= MAX_CLUSTER_ZOOM) map.requestFocus({ points: [fix], zoom: zoom + 1 });
+  }
 
   return (
     <>
@@ -42,8 +50,8 @@ function RiderFix({ fix }: { fix: Position }): ReactNode {
       )}
       <RiderMarker
         coordinate={coordinate}
-        // Below every other marker, so that an overlapping station receives the tap.
-        zIndex={0}
+        zIndex={MARKER_LAYERS.rider}
+        onPress={expandClusters}
         accessibilityLabel={t(isStale ? 'position.dot.stale' : 'position.dot.current')}
         isStale={isStale}
         spreadDeg={spreadDeg}

@@ -6,7 +6,7 @@ import type { Viewport } from './map-store';
 export const MAX_MARKER_COUNT = 150;
 
 const MIN_CLUSTER_ZOOM = 2;
-const MAX_CLUSTER_ZOOM = 14;
+export const MAX_CLUSTER_ZOOM = 14;
 const CLUSTER_RADIUS_DP = 68;
 /** The fraction of the viewport added on each side, so that a short pan reveals no gap. */
 const VIEWPORT_MARGIN = 0.2;

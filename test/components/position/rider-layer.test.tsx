@@ -7,7 +7,14 @@ import { MAX_FIX_AGE_MS } from '@/lib/position/position-store';
 import { SECOND_MS } from '@/lib/time';
 import { CITY_CENTER, getPointFromCenter } from '@/test/support/build-station';
 import { finishAnimations, getRotationDeg } from '@/test/support/get-rotation';
-import { getMapCamera, listCircles, listMarkers, rotateMapTo } from '@/test/support/map-queries';
+import {
+  getMapCamera,
+  listCircles,
+  listMarkers,
+  pressMarker,
+  rotateMapTo,
+  zoomMapTo,
+} from '@/test/support/map-queries';
 import { pressButton, renderApp } from '@/test/support/render-app';
 
 const getRiderMarker = () => listMarkers(/^Your/)[0]!;
@@ -51,6 +58,22 @@ describe('dot', () => {
     const stationZIndexes = listMarkers(/^(?!Your)/).map(({ zIndex = 0 }) => zIndex);
     expect(stationZIndexes).not.toEqual([]);
     expect(getRiderMarker().zIndex).toBeLessThan(Math.min(...stationZIndexes));
+  });
+
+  it('lies above a cluster', async () => {
+    await renderApp();
+    await zoomMapTo(11);
+    expect(getRiderMarker().zIndex).toBeGreaterThan(listMarkers(/^6 stations/)[0].zIndex);
+  });
+
+  it.each([
+    [11, 12],
+    [16, 16],
+  ])('a tap at zoom %i leaves the map at zoom %i', async (zoom, expectedZoom) => {
+    await renderApp();
+    await zoomMapTo(zoom);
+    await pressMarker(/^Your/);
+    expect(getMapCamera().zoom).toBeCloseTo(expectedZoom, 1);
   });
 });
 
