@@ -85,7 +85,8 @@ const config: ExpoConfig = {
         locationAlwaysAndWhenInUsePermission:
           permissions.NSLocationAlwaysAndWhenInUseUsageDescription,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never shown. App Store Connect requires it because expo-location links CoreMotion.
+        motionUsagePermission: permissions.NSMotionUsageDescription,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         androidForegroundServiceIcon: getImagePath('notification'),

@@ -15,9 +15,11 @@ const APP_ENTITLEMENTS = 'ios/Dockbell/Dockbell.entitlements';
 const WIDGET_ENTITLEMENTS = 'ios/.targets/DockbellWidget/generated.entitlements';
 const APP_GROUPS_KEY = 'com.apple.security.application-groups';
 const TIME_SENSITIVE_KEY = 'com.apple.developer.usernotifications.time-sensitive';
-const LOCATION_USAGE_KEYS = [
+const USAGE_KEYS = [
   'NSLocationAlwaysAndWhenInUseUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  // Without this key, App Store Connect rejects a build that links expo-location (ITMS-90683).
+  'NSMotionUsageDescription',
 ];
 /** expo-dev-client adds this key, and a build phase that removes it from release builds. */
 const DEBUG_USAGE_KEY = 'NSLocalNetworkUsageDescription';
@@ -99,7 +101,7 @@ export const IOS_CHECKS = {
         assert(fileNames.includes(fileName), `The app does not bundle ${fileName}`);
         return [...readStringTable(project, language, fileName).keys()];
       };
-      assert.deepEqual(listKeys('InfoPlist.strings').sort(), LOCATION_USAGE_KEYS);
+      assert.deepEqual(listKeys('InfoPlist.strings').sort(), USAGE_KEYS);
       const intentKeys = [...listKeys('Localizable.strings'), ...listKeys('AppShortcuts.strings')];
       assert.deepEqual(intentKeys.sort(), listIntentLiterals(project));
     }
@@ -136,11 +138,11 @@ export const IOS_CHECKS = {
     assert.deepEqual(info.LSApplicationQueriesSchemes, listProbedSchemes('ios'));
   },
 
-  'iOS: location is the only permission prompt'(project) {
+  'iOS: only the required usage descriptions are declared'(project) {
     const usageKeys = Object.keys(readPlist(project, APP_INFO)).filter(
       (key) => key.endsWith('UsageDescription') && key !== DEBUG_USAGE_KEY,
     );
-    assert.deepEqual(usageKeys.sort(), LOCATION_USAGE_KEYS);
+    assert.deepEqual(usageKeys.sort(), USAGE_KEYS);
   },
 
   'iOS: alerts are time sensitive, without the push entitlement'(project) {
