@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { CodeGenerator, IOSConfig, withAppDelegate, type ConfigPlugin } from 'expo/config-plugins';
+import { IOSConfig, type ConfigPlugin } from 'expo/config-plugins';
+import { withLaunchCode } from './with-launch-code';
 
 const SOURCE_DIRECTORY = path.resolve(__dirname, '../targets/app-intents');
 
@@ -14,16 +15,9 @@ const withAppIntents: ConfigPlugin = (config) => {
     });
   }
 
-  return withAppDelegate(config, (mod) => {
-    mod.modResults.contents = CodeGenerator.mergeContents({
-      tag: 'app-intents',
-      src: mod.modResults.contents,
-      newSrc: '    DockbellShortcuts.observeSavedAddresses()',
-      anchor: /return super\.application\(application, didFinishLaunchingWithOptions/,
-      offset: 0,
-      comment: '//',
-    }).contents;
-    return mod;
+  return withLaunchCode(config, {
+    tag: 'app-intents',
+    swiftSource: '    DockbellShortcuts.observeSavedAddresses()',
   });
 };
 
