@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Fragment, useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { MapPressEvent, MapStyleElement } from 'react-native-maps';
 import { RiderLayer } from '@/components/position/rider-layer';
@@ -21,6 +21,8 @@ const DUPLICATE_PRESS_TIMEOUT_MS = 600;
 interface MapContentProps {
   onPress: () => void;
   onLongPress: (point: GeoPoint) => void;
+  /** The map children that include a circle or a polyline. */
+  overlays: ReactNode;
   children: ReactNode;
 }
 
@@ -59,11 +61,12 @@ function NativeMap({
   padding,
   onPress,
   onLongPress,
+  overlays,
   children,
 }: MapContentProps & { height: number; padding: number }): ReactNode {
   const { MapView } = useMapPrimitives();
   const colorScheme = useAppColorScheme();
-  const { isReady, cameraProps } = useMapCamera(height);
+  const { readyCount, cameraProps } = useMapCamera(height);
   const { clock } = useAppStores().services;
   const markerPressedAt = useRef(0);
 
@@ -79,7 +82,7 @@ function NativeMap({
       style={StyleSheet.absoluteFill}
       // The padding lifts the provider's logo above the panel. It is symmetric because Android
       // jumps whenever the padded center moves; the camera store accounts for the insets.
-      mapPadding={isReady ? { top: padding, bottom: padding, left: 0, right: 0 } : undefined}
+      mapPadding={readyCount > 0 ? { top: padding, bottom: padding, left: 0, right: 0 } : undefined}
       userInterfaceStyle={colorScheme}
       customMapStyle={GOOGLE_MAP_STYLE}
       showsPointsOfInterests={false}
@@ -91,7 +94,11 @@ function NativeMap({
       onPress={handlePress}
       onLongPress={({ nativeEvent }) => onLongPress(convertToGeoPoint(nativeEvent.coordinate))}
     >
-      <RiderLayer />
+      {/* Android restores a circle or a polyline on a new map with its initial props. */}
+      <Fragment key={readyCount}>
+        <RiderLayer />
+        {overlays}
+      </Fragment>
       {children}
     </MapView>
   );

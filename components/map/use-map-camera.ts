@@ -25,7 +25,11 @@ function convertToCamera(
 }
 
 interface MapCameraBinding {
-  isReady: boolean;
+  /**
+   * How many native maps have become ready. Android creates a new one each time Map returns from
+   * behind another screen or tab, with the camera that the previous one had when it left.
+   */
+  readyCount: number;
   cameraProps: MapViewProps & { ref: RefObject<MapViewHandle | null> };
 }
 
@@ -35,7 +39,8 @@ export function useMapCamera(height: number): MapCameraBinding {
   const mapRef = useRef<MapViewHandle>(null);
   const isReadingCamera = useRef(false);
   const isMotionReduced = useReducedMotion();
-  const [isReady, setIsReady] = useState(false);
+  const [readyCount, setReadyCount] = useState(0);
+  const isReady = readyCount > 0;
   const [initialCamera] = useState(() => convertToNativeCamera(camera.getState().camera, height));
 
   async function readCamera(isAtRest: boolean): Promise<void> {
@@ -58,7 +63,7 @@ export function useMapCamera(height: number): MapCameraBinding {
   });
 
   useEffect(() => {
-    if (!isReady) return;
+    if (readyCount === 0) return;
     // A map drops the moves that were requested before it was ready.
     applyCamera(camera.getState().camera, false);
     return camera.subscribe(({ requestedCamera }, previous) => {
@@ -66,14 +71,14 @@ export function useMapCamera(height: number): MapCameraBinding {
         applyCamera(requestedCamera, true);
       }
     });
-  }, [camera, isReady]);
+  }, [camera, readyCount]);
 
   return {
-    isReady,
+    readyCount,
     cameraProps: {
       ref: mapRef,
       initialCamera,
-      onMapReady: () => setIsReady(true),
+      onMapReady: () => setReadyCount((count) => count + 1),
       // Only Google Maps sets `isGesture`, so Apple Maps needs the three handlers after it.
       onRegionChangeStart: (_region, { isGesture }) => isGesture && camera.reportGesture(),
       onPanDrag: camera.reportGesture,

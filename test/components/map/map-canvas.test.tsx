@@ -4,6 +4,7 @@ import { createStore, useStore } from 'zustand';
 import { MapCanvas } from '@/components/map/map-canvas';
 import { MapSurface } from '@/dev/map/map-surface';
 import { StandInMapView } from '@/dev/map/stand-in-map-view';
+import { StandInCircle } from '@/dev/map/stand-in-shapes';
 import { STREET_ZOOM } from '@/lib/camera/camera-geometry';
 import { getDistanceM, type GeoPoint } from '@/lib/geo/geo-point';
 import { SECOND_MS } from '@/lib/time';
@@ -98,6 +99,29 @@ it('keeps the selection when a marker tap is reported again as a map tap', async
   emitMapEvent('onMarkerPress');
   await pressMap();
   expect(stores.map.getState().selection).not.toBeNull();
+});
+
+describe('when Android recreates the native map', () => {
+  it('repeats the move that the detached map dropped', async () => {
+    const { stores } = await renderApp();
+    const { engine } = screen.UNSAFE_getByType(MapSurface).props;
+    engine.start()();
+    act(() => stores.map.selectPoint(OTHER_POINT));
+
+    engine.start();
+    await settleApp();
+
+    expectBetweenInsets(OTHER_POINT);
+  });
+
+  it('replaces a circle, which would return to its initial position', async () => {
+    await renderApp();
+    const initialCircle = screen.UNSAFE_getByType(StandInCircle);
+
+    emitMapEvent('onMapReady');
+
+    expect(screen.UNSAFE_getByType(StandInCircle) === initialCircle).toBe(false);
+  });
 });
 
 it('turns dark with the system and keeps its camera', async () => {
