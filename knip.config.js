@@ -13,6 +13,6 @@ module.exports = {
   ignoreExportsUsedInFile: { interface: true, type: true },
   // A system package provides jsc.
   ignoreBinaries: ['jsc'],
-  // Jest provides its own transformer.
-  ignoreDependencies: ['babel-jest'],
+  // Jest provides its own transformer, and NativeWind its own runtime.
+  ignoreDependencies: ['babel-jest', 'react-native-css-interop'],
 };

@@ -28,12 +28,15 @@ module.exports = {
         colorNames.map((name) => [name, `rgb(var(--color-${name}) / <alpha-value>)`]),
       ),
     },
-    // Spacing is in px and type is in rem, so that a font scale enlarges text alone.
+    // Type is in rem, so that the preview's font scale enlarges text alone. On a phone rem is a
+    // constant and Text applies the font scale, so no other size may be in rem.
     spacing: { px: '1px', ...Object.fromEntries(spacingSteps.map((n) => [n, `${n * 4}px`])) },
     fontSize: {
       title: buildFontSize(30, 36),
       heading: buildFontSize(21, 26),
       row: buildFontSize(16, 21),
+      // Without a line height, which iOS does not center in a text field.
+      input: '1rem',
       body: buildFontSize(15, 21),
       secondary: buildFontSize(13, 18),
       caption: buildFontSize(12, 16),

@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { ClosureTag } from '@/components/stations/closure-tag';
 import { CountTiles } from '@/components/stations/count-tiles';
 import { Text } from '@/components/ui/text';
+import { TextColumn } from '@/components/ui/text-column';
 import { Touchable } from '@/components/ui/touchable';
 import { useFavoriteStation } from '@/hooks/use-favorite-station';
 import { useLocalizer } from '@/hooks/use-localizer';
@@ -42,11 +42,11 @@ export const AddressStationRow = memo(function AddressStationRow({
       onPress={onPress}
       className="min-h-16 flex-row flex-wrap content-center items-center gap-x-2 gap-y-1.5 py-2.5 pl-3.5 pr-3"
     >
-      <View className="grow basis-[7rem] items-start gap-0.5">
+      <TextColumn className="items-start gap-0.5">
         <Text variant="label" color="textMuted" className="max-w-full">{`${heading}\u00a0›`}</Text>
         <Text className="max-w-full">{`${name}\u00a0· ${distance}`}</Text>
         <ClosureTag station={station} />
-      </View>
+      </TextColumn>
       <CountTiles counts={station} />
     </Touchable>
   );

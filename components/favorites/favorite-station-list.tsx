@@ -1,9 +1,9 @@
 import { memo, useCallback, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { StationRow } from '@/components/stations/station-row';
 import { CardSegment } from '@/components/ui/card';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
+import { TextColumn } from '@/components/ui/text-column';
 import { Touchable } from '@/components/ui/touchable';
 import { useAlternativeStationText } from '@/hooks/use-alternative-station';
 import { useLocalizer } from '@/hooks/use-localizer';
@@ -82,14 +82,14 @@ function LastKnownRow({
       onPress={onPress}
       className="min-h-16 flex-row flex-wrap content-center items-center gap-x-2 gap-y-1.5 py-2.5 pl-4 pr-3"
     >
-      <View className="grow basis-[7rem] gap-0.5">
+      <TextColumn className="gap-0.5">
         <Text variant="row" color={hasFeed ? 'textMuted' : 'text'} numberOfLines={2}>
           {label ?? name}
         </Text>
         <Text variant="secondary" color="textMuted" numberOfLines={2}>
           {label === null ? distanceText : `${distanceText} · ${name}`}
         </Text>
-      </View>
+      </TextColumn>
       <Tag label={statusText} color="textMuted" />
     </Touchable>
   );

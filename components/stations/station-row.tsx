@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { DirectionArrow } from '@/components/position/direction-arrow';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { TextColumn } from '@/components/ui/text-column';
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
 import { useFavoriteStation } from '@/hooks/use-favorite-station';
 import { useLocalizer } from '@/hooks/use-localizer';
@@ -77,7 +78,7 @@ export const StationRow = memo(function StationRow({
         </Text>
       )}
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
-        <View className="grow basis-[7rem] gap-0.5">
+        <TextColumn className="gap-0.5">
           <View className="flex-row items-center gap-1">
             <Text variant="row" numberOfLines={3} className="shrink">
               {renderName(label ?? station.name)}
@@ -95,7 +96,7 @@ export const StationRow = memo(function StationRow({
             </View>
             <ClosureTag station={station} />
           </View>
-        </View>
+        </TextColumn>
         <CountTiles counts={station} />
       </View>
       {!!note && (

@@ -7,6 +7,7 @@ import type { IconName } from './icon';
 import { IconButton } from './icon-button';
 import { IconTile } from './icon-tile';
 import { Text } from './text';
+import { TextColumn } from './text-column';
 
 interface BannerProps {
   icon: IconName;
@@ -39,14 +40,14 @@ export function Banner({
     >
       <IconTile name={icon} color={color} />
       <View className="min-h-12 flex-1 flex-row flex-wrap content-center items-center gap-x-2 gap-y-1">
-        <View className="grow basis-[7rem] py-0.5">
+        <TextColumn className="py-0.5">
           <Text className="font-semibold">{title}</Text>
           {!!message && (
             <Text variant="secondary" color="textMuted">
               {message}
             </Text>
           )}
-        </View>
+        </TextColumn>
         {action && <Button variant="compact" className="shrink" {...action} />}
       </View>
       {onDismiss && (

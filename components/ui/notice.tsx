@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { ColorName } from '@/constants/theme';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
+import { TextColumn } from './text-column';
 import { TintedView } from './tinted-view';
 import { Touchable } from './touchable';
 
@@ -23,9 +24,11 @@ export function Notice({ icon, message, color = 'caution', action }: NoticeProps
     >
       <Icon name={icon} size={20} color={color} />
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
-        <Text variant="secondary" color={color} className="grow basis-[9rem] py-2.5 font-medium">
-          {message}
-        </Text>
+        <TextColumn basis={144} className="py-2.5">
+          <Text variant="secondary" color={color} className="font-medium">
+            {message}
+          </Text>
+        </TextColumn>
         {action && (
           <Touchable
             label={action.label}

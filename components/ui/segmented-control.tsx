@@ -18,7 +18,7 @@ export function SegmentedControl<Value extends string>({
   const { haptics } = useAppStores().services;
 
   return (
-    <View role="tablist" className="flex-row rounded-control bg-surfaceMuted px-0.5">
+    <View role="tablist" className="flex-row flex-wrap rounded-control bg-surfaceMuted px-0.5">
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -34,7 +34,7 @@ export function SegmentedControl<Value extends string>({
             }}
           >
             <View
-              className={`grow items-center justify-center rounded-tile border px-3 ${isSelected ? 'border-separator bg-surface' : 'border-transparent bg-transparent'}`}
+              className={`grow items-center justify-center rounded-tile border px-1 ${isSelected ? 'border-separator bg-surface' : 'border-transparent bg-transparent'}`}
             >
               <Text color={isSelected ? 'text' : 'textMuted'} className="text-center font-semibold">
                 {option.label}

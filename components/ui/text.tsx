@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, RefAttributes } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import type { ColorName } from '@/constants/theme';
+import { MAX_FONT_SCALE, type ColorName } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 
 const VARIANT_CLASSES = {
@@ -13,7 +13,7 @@ const VARIANT_CLASSES = {
   caption: 'text-caption',
 } as const;
 
-interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps, RefAttributes<NativeText> {
   variant?: keyof typeof VARIANT_CLASSES;
   color?: ColorName;
 }
@@ -28,7 +28,7 @@ export function Text({
   const palette = usePalette();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={`${VARIANT_CLASSES[variant]} ${className}`}
       style={[{ color: palette[color] }, style]}
       {...props}
