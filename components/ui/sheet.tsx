@@ -1,16 +1,36 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { BackHandler, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  createContext,
+  use,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useRef,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type Text as NativeText,
+} from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { applyOpacity, FLOATING_SHADOW } from '@/constants/theme';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { usePalette } from '@/hooks/use-palette';
 import { IconButton } from './icon-button';
+import { useSheetStack } from './sheet-provider';
 import { Text } from './text';
 
 const HANDLE_HEIGHT = 20;
+
+const TitleRefContext = createContext<Ref<NativeText>>(null);
 
 interface SheetProps {
   /** Called on a swipe down, a backdrop tap and Android's back button. It must unmount the sheet. */
@@ -27,6 +47,7 @@ interface SheetProps {
  * the root, so the state of a text field belongs in a child component.
  */
 export function Sheet(props: SheetProps): ReactNode {
+  const id = useId();
   const closeSheet = useEffectEvent(props.onClose);
 
   // The most recent listener runs first, so the top sheet is the one that closes.
@@ -40,7 +61,8 @@ export function Sheet(props: SheetProps): ReactNode {
 
   return (
     <Portal>
-      <SheetLayer {...props} />
+      {/* The portal host adds no keys, so a new sheet would inherit a closed one's position. */}
+      <SheetLayer key={id} {...props} />
     </Portal>
   );
 }
@@ -49,11 +71,19 @@ function SheetLayer({ onClose, isModal = true, onHeightChange, children }: Sheet
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height - insets.top - 8;
+  const { isCovered } = useSheetStack(isModal);
+  const titleRef = useRef<NativeText>(null);
+
+  function focusTitle(index: number): void {
+    if (index === 0 && titleRef.current) {
+      AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+    }
+  }
 
   return (
     <Animated.View
       role="dialog"
-      aria-modal={isModal}
+      aria-hidden={isCovered}
       onAccessibilityEscape={onClose}
       exiting={FadeOut.duration(140)}
       pointerEvents="box-none"
@@ -78,6 +108,7 @@ function SheetLayer({ onClose, isModal = true, onHeightChange, children }: Sheet
         topInset={insets.top}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
+        onChange={focusTitle}
         onClose={onClose}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -88,7 +119,7 @@ function SheetLayer({ onClose, isModal = true, onHeightChange, children }: Sheet
               onHeightChange?.(Math.min(nativeEvent.layout.height + HANDLE_HEIGHT, maxHeight))
             }
           >
-            {children}
+            <TitleRefContext value={titleRef}>{children}</TitleRefContext>
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
@@ -126,10 +157,11 @@ interface SheetHeaderProps {
 
 export function SheetHeader({ title, subtitle, action, onClose }: SheetHeaderProps): ReactNode {
   const { t } = useLocalizer();
+  const titleRef = use(TitleRefContext);
   return (
     <View className="flex-row items-start gap-1">
       <View className="min-h-12 flex-1 justify-center gap-0.5 pl-1">
-        <Text role="heading" variant="heading">
+        <Text ref={titleRef} role="heading" variant="heading">
           {title}
         </Text>
         {typeof subtitle === 'string' ? <Text color="textMuted">{subtitle}</Text> : subtitle}

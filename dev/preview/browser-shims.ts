@@ -1,4 +1,4 @@
-import { BackHandler, Dimensions, TextInput } from 'react-native';
+import { AccessibilityInfo, BackHandler, Dimensions, TextInput } from 'react-native';
 
 const BASE_FONT_SIZE = 16;
 
@@ -28,6 +28,9 @@ export function installBrowserShims(): void {
   Dimensions.addEventListener('change', () => {
     Dimensions.get('window').fontScale = fontScale;
   });
+
+  // A sheet calls this to move the screen reader's focus.
+  Object.assign(AccessibilityInfo, { sendAccessibilityEvent: () => {} });
 
   // BottomSheetTextInput calls this on blur.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
