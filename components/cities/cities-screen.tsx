@@ -3,7 +3,7 @@ import { Keyboard, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Screen, ScreenScrollView, StackHeader } from '@/components/ui/screen';
+import { KeyboardAvoidingScreen, ScreenScrollView, StackHeader } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import type { Network } from '@/constants/networks';
 import { useAppStores } from '@/hooks/use-app-stores';
@@ -34,7 +34,7 @@ export function CitiesScreen(): ReactNode {
   }
 
   return (
-    <Screen>
+    <KeyboardAvoidingScreen>
       <StackHeader title={t('cities.title')} subtitle={t('cities.subtitle')} />
       <View className="px-4 pb-3 pt-1">
         <SearchField
@@ -70,6 +70,6 @@ export function CitiesScreen(): ReactNode {
         )}
       </ScreenScrollView>
       {confirmationSheet}
-    </Screen>
+    </KeyboardAvoidingScreen>
   );
 }

@@ -9,6 +9,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { usePalette } from '@/hooks/use-palette';
+import { useTextInputProps } from '@/hooks/use-text-input-props';
 import { getLabelLength, MAX_LABEL_LENGTH, type LabelError } from '@/lib/favorites/label';
 
 const LabelInput = cssInterop(BottomSheetTextInput, { className: 'style' });
@@ -34,6 +35,7 @@ export function LabelForm({
 }: LabelFormProps): ReactNode {
   const { t } = useLocalizer();
   const palette = usePalette();
+  const textInputProps = useTextInputProps();
   const [text, setText] = useState(initialText);
   const [submitError, setSubmitError] = useState<LabelError | null>(null);
   const length = getLabelLength(text);
@@ -73,13 +75,12 @@ export function LabelForm({
             value={text}
             placeholder={placeholder}
             placeholderTextColor={palette.stale}
-            selectionColor={palette.brand}
             autoFocus
             autoCorrect={false}
             returnKeyType="done"
             submitBehavior="submit"
-            maxFontSizeMultiplier={2}
-            className="min-h-12 min-w-0 flex-1 px-3.5 py-2 text-row text-text outline-none"
+            {...textInputProps}
+            className="min-h-12 min-w-0 flex-1 px-3.5 py-2 text-input text-text outline-none"
             onChangeText={changeText}
             onSubmitEditing={submitText}
           />

@@ -90,7 +90,6 @@ export function RecentList({
         stopRightSwipe={-DELETE_BUTTON_WIDTH}
         directionalDistanceChangeThreshold={SWIPE_START_DISTANCE}
         friction={12}
-        automaticallyAdjustKeyboardInsets
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom }}

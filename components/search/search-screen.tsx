@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { AddressLabelSheet } from '@/components/favorites/address-label-sheet';
-import { Screen } from '@/components/ui/screen';
+import { KeyboardAvoidingScreen } from '@/components/ui/screen';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { useSearchSelection } from '@/hooks/use-search-selection';
 import { useSearchSession } from '@/hooks/use-search-session';
@@ -22,7 +22,7 @@ export function SearchScreen(): ReactNode {
   const { actions, addressToSave, clearAddressToSave } = useSearchSelection(isSavingAddress);
 
   return (
-    <Screen>
+    <KeyboardAvoidingScreen>
       <SearchBar
         session={session}
         placeholder={
@@ -46,6 +46,6 @@ export function SearchScreen(): ReactNode {
       {addressToSave && (
         <AddressLabelSheet {...addressToSave} onSaved={router.back} onClose={clearAddressToSave} />
       )}
-    </Screen>
+    </KeyboardAvoidingScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { IconButton } from './icon-button';
@@ -13,6 +13,17 @@ export function Screen({ children }: { children: ReactNode }): ReactNode {
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
       {children}
     </View>
+  );
+}
+
+/** A `Screen` that ends above the keyboard. Android does not resize an edge-to-edge window. */
+export function KeyboardAvoidingScreen({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Screen>
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        {children}
+      </KeyboardAvoidingView>
+    </Screen>
   );
 }
 
@@ -59,7 +70,6 @@ export function ScreenScrollView({ children }: { children: ReactNode }): ReactNo
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
       contentContainerStyle={{ flexGrow: 1, paddingHorizontal: 16, paddingBottom }}
     >
       {children}

@@ -2,6 +2,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { usePalette } from '@/hooks/use-palette';
+import { useTextInputProps } from '@/hooks/use-text-input-props';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 
@@ -18,6 +19,7 @@ interface SearchFieldProps extends Pick<
 export function SearchField(props: SearchFieldProps): ReactNode {
   const { t } = useLocalizer();
   const palette = usePalette();
+  const textInputProps = useTextInputProps();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
 
@@ -39,10 +41,9 @@ export function SearchField(props: SearchFieldProps): ReactNode {
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
-        maxFontSizeMultiplier={2}
+        {...textInputProps}
         placeholderTextColor={palette.textMuted}
-        selectionColor={palette.brand}
-        className="min-h-12 min-w-0 flex-1 py-2 pl-2.5 pr-1 text-row text-text outline-none"
+        className="min-h-12 min-w-0 flex-1 py-2 pl-2.5 pr-1 text-input text-text outline-none"
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         {...props}
