@@ -1,9 +1,11 @@
 import Slider from '@react-native-community/slider';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type AccessibilityActionEvent } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { useAppStores } from '@/hooks/use-app-stores';
 import { usePalette } from '@/hooks/use-palette';
+
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface SliderRowProps {
   title: string;
@@ -33,8 +35,23 @@ export function SliderRow({
     onChange(roundedValue);
   }
 
+  function adjustValue({ nativeEvent }: AccessibilityActionEvent): void {
+    const nextValue = nativeEvent.actionName === 'increment' ? value + step : value - step;
+    changeValue(Math.min(Math.max(nextValue, range.min), range.max));
+  }
+
+  // The row is the screen reader's control, because the library's iOS view ignores adjustments.
   return (
-    <View className="px-3.5 pt-3">
+    <View
+      accessible
+      // iOS has no trait for `role="slider"`.
+      accessibilityRole="adjustable"
+      aria-label={title}
+      aria-valuetext={valueText}
+      accessibilityActions={ADJUST_ACTIONS}
+      onAccessibilityAction={adjustValue}
+      className="px-3.5 pt-3"
+    >
       <View aria-hidden className="flex-row justify-between gap-3">
         <Text variant="row" className="shrink">
           {title}
@@ -43,21 +60,20 @@ export function SliderRow({
           {valueText}
         </Text>
       </View>
-      <Slider
-        accessibilityLabel={title}
-        accessibilityValue={{ text: valueText }}
-        style={{ height: 48 }}
-        value={value}
-        minimumValue={range.min}
-        maximumValue={range.max}
-        step={step}
-        tapToSeek
-        minimumTrackTintColor={palette.brand}
-        maximumTrackTintColor={palette.separator}
-        thumbTintColor={palette.brand}
-        // A screen reader's adjustment reports no end of sliding, so each step is stored.
-        onValueChange={changeValue}
-      />
+      <View aria-hidden>
+        <Slider
+          style={{ height: 48 }}
+          value={value}
+          minimumValue={range.min}
+          maximumValue={range.max}
+          step={step}
+          tapToSeek
+          minimumTrackTintColor={palette.brand}
+          maximumTrackTintColor={palette.separator}
+          thumbTintColor={palette.brand}
+          onValueChange={changeValue}
+        />
+      </View>
     </View>
   );
 }

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import Slider from '@react-native-community/slider';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { SYSTEM_SETTINGS_URL } from '@/dev/stand-ins/stand-in-system';
 import { pressButton, pressElement, renderApp, settleApp } from '@/test/support/render-app';
 import { launchApp } from '@/test/support/test-phone';
@@ -11,12 +12,29 @@ test.each([
 ])('the %s slider stores its value', async (label, value, key) => {
   const { phone, view } = await renderSettings();
 
-  fireEvent(screen.getByLabelText(label), 'valueChange', value);
+  fireEvent(within(screen.getByLabelText(label)).UNSAFE_getByType(Slider), 'valueChange', value);
   await settleApp();
   view.unmount();
 
   expect((await launchApp(phone)).settings.getState().value[key]).toBe(value);
 });
+
+test.each([
+  ['Alert radius', 'increment', '450\u00a0m'],
+  ['Alert radius', 'decrement', '350\u00a0m'],
+  ['Minimum free docks', 'decrement', '1'],
+])(
+  'the %s slider answers the screen-reader action %s with %s',
+  async (name, actionName, expectedText) => {
+    await renderSettings();
+    const slider = screen.getByRole('adjustable', { name });
+
+    fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName } });
+    await settleApp();
+
+    expect(slider).toHaveAccessibilityValue({ text: expectedText });
+  },
+);
 
 test('the widget mode is stored', async () => {
   const { stores } = await renderSettings();
