@@ -6,7 +6,7 @@ import type {
   LocationProvider,
   Position,
 } from '@/lib/position/location-provider';
-import { createRestartableTimer } from '@/lib/position/restartable-timer';
+import { createRestartableTimer } from '@/lib/restartable-timer';
 import type { Unsubscribe } from '@/lib/services';
 import { SECOND_MS } from '@/lib/time';
 import type { AppProcess } from './app-process';

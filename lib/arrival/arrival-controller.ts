@@ -4,13 +4,14 @@ import type { Destination } from '@/lib/directions/directions-links';
 import type { SavedAddressStore } from '@/lib/favorites/saved-address-store';
 import { getDistanceM } from '@/lib/geo/geo-point';
 import type { MapStore } from '@/lib/map/map-store';
-import type { Services, Unsubscribe } from '@/lib/services';
+import { createRestartableTimer } from '@/lib/restartable-timer';
+import type { Services } from '@/lib/services';
 import { updateSettings, type SettingsStore } from '@/lib/settings/settings';
 import type { Station } from '@/lib/stations/station';
 import { MINUTE_MS } from '@/lib/time';
 import type { ToastStore } from '@/lib/toast/toast-store';
 import type { NotificationResponse } from './arrival-services';
-import { isMonitoring, type ArrivalWatch } from './arrival-watch';
+import { isInNetwork, isMonitoring, type ArrivalWatch } from './arrival-watch';
 import { getRouteStationId, listFramedPoints } from './watch-display';
 import type { StartFailure } from './watch-blocker';
 import {
@@ -62,9 +63,11 @@ type Dependencies = WatchRunnerDependencies &
     toasts: ToastStore;
   };
 
+const refuseStart = (reason: StartFailure): StartResult => ({ isStarted: false, reason });
+
 export function createArrivalController(dependencies: Dependencies): ArrivalController {
   const { services, records, settings, savedAddresses, network, stations } = dependencies;
-  const { directions, map, toasts, locale, device } = dependencies;
+  const { directions, map, toasts, locale, device, diagnostics } = dependencies;
   const runner = createWatchRunner(dependencies);
   const store = createStore<ArrivalState>(() => ({
     watch: null,
@@ -73,20 +76,16 @@ export function createArrivalController(dependencies: Dependencies): ArrivalCont
     answerDisclosure: null,
     isMapRequested: false,
   }));
+  const retentionTimer = createRestartableTimer(services.clock, () => setRouteRetained(false));
   let startQueue: Promise<unknown> = Promise.resolve();
-  let cancelRetentionTimer: Unsubscribe | undefined;
+
+  const isInSelectedNetwork = (watch: ArrivalWatch): boolean =>
+    isInNetwork(watch, network.getState());
 
   function setRouteRetained(isRouteRetained: boolean): void {
-    cancelRetentionTimer?.();
+    if (isRouteRetained) retentionTimer.start(ROUTE_RETENTION_MS);
+    else retentionTimer.cancel();
     store.setState({ isRouteRetained });
-    if (!isRouteRetained) return;
-    cancelRetentionTimer = services.clock.startTimer(ROUTE_RETENTION_MS, () =>
-      setRouteRetained(false),
-    );
-  }
-
-  function isInSelectedNetwork(watch: ArrivalWatch): boolean {
-    return watch.networkId === network.getState().network.id;
   }
 
   function getRouteStation(watch: ArrivalWatch): Station | undefined {
@@ -123,13 +122,17 @@ export function createArrivalController(dependencies: Dependencies): ArrivalCont
     map.requestFocus({ points: listFramedPoints(watch, getRouteStation(watch), rider) });
   }
 
-  async function startWatch(
+  async function runStart(
     destination: Destination,
     opensNavigation: boolean,
   ): Promise<StartResult> {
     await Promise.all([records.loadRecords(), stations.load()]);
+    const { network: initialNetwork, isLoaded } = network.getState();
+    if (!isLoaded) return refuseStart('systemRefused');
     const reason = await obtainWatchPermissions(dependencies, showDisclosure);
-    if (reason) return { isStarted: false, reason };
+    if (reason) return refuseStart(reason);
+    // The first position, which follows the location prompt, can select another city.
+    if (network.getState().network !== initialNetwork) return refuseStart('declined');
 
     const { alertRadiusM, minDocks } = settings.getState().value;
     const label = savedAddresses.findAt(destination)?.label ?? destination.label;
@@ -137,22 +140,23 @@ export function createArrivalController(dependencies: Dependencies): ArrivalCont
       { ...destination, label },
       {
         id: services.createUuid(),
-        networkId: network.getState().network.id,
+        networkId: initialNetwork.id,
         radiusM: alertRadiusM,
         minDocks,
         createdAt: services.clock.getNow(),
       },
     );
-    if (!(await runner.armWatch(pendingWatch)))
-      return { isStarted: false, reason: 'systemRefused' };
+    if (!(await runner.armWatch(pendingWatch))) return refuseStart('systemRefused');
 
     const position = await readLatestPosition(dependencies);
     const firstAdvance = position && runner.advanceWatch({ type: 'positionReceived', position });
     // Only a rider who is already inside waits for the check, which decides where to navigate.
     if (position && getDistanceM(position, pendingWatch) <= alertRadiusM) await firstAdvance;
 
-    await frameWatch();
+    await runner.waitUntilIdle();
     const watch = store.getState().watch ?? pendingWatch;
+    if (watch.state === 'cancelled') return refuseStart('declined');
+    await frameWatch();
     if (opensNavigation && isMonitoring(watch)) await openNavigation();
     return { isStarted: true, watch };
   }
@@ -203,9 +207,14 @@ export function createArrivalController(dependencies: Dependencies): ArrivalCont
       store.getState().answerDisclosure?.(false);
       const result = startQueue.then(async () => {
         store.setState({ isStarting: true });
-        const outcome = await startWatch(destination, opensNavigation);
-        store.setState({ isStarting: false });
-        return outcome;
+        try {
+          return await runStart(destination, opensNavigation);
+        } catch (error) {
+          diagnostics.recordError('arrival', error);
+          return refuseStart('systemRefused');
+        } finally {
+          store.setState({ isStarting: false });
+        }
       });
       startQueue = result;
       return result;

@@ -1,6 +1,16 @@
 import * as v from 'valibot';
 import { latitudeSchema, longitudeSchema } from '@/lib/geo/coordinate-schemas';
+import type { NetworkState } from '@/lib/networks/network-store';
 import { createValueParser, type RecordDefinition } from '@/lib/storage/record-definition';
+
+export const WATCH_STATES = [
+  'pending',
+  'armed',
+  'triggered',
+  'cancelled',
+  'expired',
+  'failed',
+] as const;
 
 /** Every time is in epoch milliseconds. */
 const watchSchema = v.object({
@@ -11,7 +21,7 @@ const watchSchema = v.object({
   label: v.string(),
   radiusM: v.number(),
   minDocks: v.number(),
-  state: v.picklist(['pending', 'armed', 'triggered', 'cancelled', 'expired', 'failed']),
+  state: v.picklist(WATCH_STATES),
   suggestedStationId: v.nullable(v.string()),
   createdAt: v.number(),
   expiresAt: v.number(),
@@ -37,6 +47,10 @@ export const WATCH_RECORD: RecordDefinition<ArrivalWatch | null> = {
   defaultValue: null,
   parseData: createValueParser(v.nullable(watchSchema)),
 };
+
+export function isInNetwork(watch: ArrivalWatch, { network }: NetworkState): boolean {
+  return watch.networkId === network.id;
+}
 
 export function isMonitoring(watch: ArrivalWatch): boolean {
   return watch.monitoringEndedAt === null;

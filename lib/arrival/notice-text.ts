@@ -5,7 +5,7 @@ import type { ArrivalWatch } from './arrival-watch';
 import type { DockNotice, WatchNotice } from './watch-events';
 
 /** A station this close to the arrival point is the destination itself. */
-const SAME_SPOT_DISTANCE_M = 15;
+const SAME_POINT_RADIUS_M = 15;
 
 export interface NoticeText {
   title: string;
@@ -18,7 +18,7 @@ export function describeOffset(
   label: string | null,
   { t, formatDistance }: Localizer,
 ): string {
-  if (distanceM < SAME_SPOT_DISTANCE_M) return t('arrival.offset.none');
+  if (distanceM < SAME_POINT_RADIUS_M) return t('arrival.offset.none');
   const distance = formatDistance(distanceM);
   return label === null
     ? t('arrival.offset.pin', { distance })

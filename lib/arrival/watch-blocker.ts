@@ -8,7 +8,10 @@ export type WatchBlocker =
   | 'notificationsDenied'
   | 'offline';
 
-/** `declined`: the rider dismissed the disclosure or a prompt. `systemRefused`: a task or storage failed. */
+/**
+ * `declined`: the rider dismissed the disclosure or a prompt, or Cancel or a change of city
+ * interrupted the start. `systemRefused`: a task or storage failed.
+ */
 export type StartFailure = WatchBlocker | 'declined' | 'systemRefused';
 
 /** Returns what prevents a watch from starting. A permission not yet requested prevents nothing. */

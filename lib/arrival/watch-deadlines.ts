@@ -13,6 +13,28 @@ export function isCheckDue(watch: ArrivalWatch, now: number): boolean {
   return isMonitoring(watch) && watch.nextCheckAt !== null && now >= watch.nextCheckAt;
 }
 
+/**
+ * A past event of `watch` that is later than `now` means that the system time was set back.
+ * Moves every time back by that difference, so that no check or deadline is postponed by it.
+ */
+export function correctClockRollback(watch: ArrivalWatch, now: number): ArrivalWatch {
+  const { createdAt, expiresAt, enteredAt, triggeredAt, nextCheckAt } = watch;
+  const lastCheckAt = (nextCheckAt ?? 0) - CHECK_INTERVAL_MS;
+  const offsetMs = Math.max(createdAt, enteredAt ?? 0, triggeredAt ?? 0, lastCheckAt) - now;
+  if (offsetMs <= 0) return watch;
+  const shiftTime = (time: number | null): number | null =>
+    time === null ? null : time - offsetMs;
+  return {
+    ...watch,
+    createdAt: createdAt - offsetMs,
+    expiresAt: expiresAt - offsetMs,
+    enteredAt: shiftTime(enteredAt),
+    triggeredAt: shiftTime(triggeredAt),
+    nextCheckAt: shiftTime(nextCheckAt),
+    dwell: null,
+  };
+}
+
 /** "No free dock" is claimed only if the feed answered at least once since entry. */
 export function getFailureNotice(watch: ArrivalWatch): WatchNotice {
   return { kind: watch.shortage === 'docksFull' ? 'noDockFailure' : 'feedFailure' };

@@ -4,6 +4,7 @@ import { getLocationAccess } from '@/lib/permissions/get-location-access';
 import type { PermissionStore } from '@/lib/permissions/permission-store';
 import type { Position } from '@/lib/position/location-provider';
 import type { PositionStore } from '@/lib/position/position-store';
+import { createRestartableTimer } from '@/lib/restartable-timer';
 import type { Services } from '@/lib/services';
 import { SECOND_MS } from '@/lib/time';
 import type { LocationTaskEvent } from './arrival-services';
@@ -36,7 +37,10 @@ export function connectWatchInputs(
   runner: WatchRunner,
 ): void {
   const { services, device, permissions, position, network } = dependencies;
-  let isTickScheduled = false;
+  const tickTimer = createRestartableTimer(services.clock, () => {
+    scheduleTick();
+    void runner.advanceWatch();
+  });
 
   async function handleTaskEvent(event: LocationTaskEvent): Promise<void> {
     if (event.type === 'positions') {
@@ -67,28 +71,24 @@ export function connectWatchInputs(
 
   /** A rider who opens the app inside the radius does not wait for the next location update. */
   async function resumeWatch(): Promise<void> {
-    await runner.resumeWatch();
+    await runner.advanceWatch();
     const fix = hasMonitoredWatch() && (await readLatestPosition(dependencies));
     if (fix) await runner.advanceWatch({ type: 'positionReceived', position: fix });
   }
 
   /** Covers a phone that has no fix. It has no effect where background timers are frozen. */
   function scheduleTick(): void {
-    if (isTickScheduled || !hasMonitoredWatch()) return;
-    isTickScheduled = true;
-    services.clock.startTimer(TICK_INTERVAL_MS, () => {
-      isTickScheduled = false;
-      scheduleTick();
-      void runner.advanceWatch();
-    });
+    if (hasMonitoredWatch() && !tickTimer.isPending()) tickTimer.start(TICK_INTERVAL_MS);
   }
 
   services.locationTasks.defineTasks(handleTaskEvent);
-  runner.record.subscribe(scheduleTick);
+  runner.record.subscribe((state, previous) => {
+    scheduleTick();
+    if (state.isLoaded && !previous.isLoaded) void resumeWatch();
+  });
   network.subscribe(() => void runner.advanceWatch());
   device.subscribeToActivation(resumeWatch);
   permissions.subscribe((state) => {
     if (getLocationAccess(state) !== 'always') void runner.advanceWatch({ type: 'monitoringLost' });
   });
-  void resumeWatch();
 }

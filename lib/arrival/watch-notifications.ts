@@ -85,7 +85,7 @@ export function createWatchNotifications({
 
   async function syncFallback(watch: ArrivalWatch | null): Promise<void> {
     const fallback = watch && getFallback(watch);
-    const fallbackKey = JSON.stringify(fallback);
+    const fallbackKey = JSON.stringify(fallback && [fallback, locale.getState().language]);
     if (fallbackKey === syncedFallbackKey) return;
     if (!fallback) {
       await notifier.cancelScheduled();

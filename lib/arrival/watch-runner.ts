@@ -2,10 +2,10 @@ import type { NetworkStore } from '@/lib/networks/network-store';
 import type { StationStore } from '@/lib/stations/station-store';
 import type { RecordStorage } from '@/lib/storage/record-storage';
 import type { StoredRecord } from '@/lib/storage/stored-record';
-import { isMonitoring, WATCH_RECORD, type ArrivalWatch } from './arrival-watch';
+import { isInNetwork, isMonitoring, WATCH_RECORD, type ArrivalWatch } from './arrival-watch';
 import { startDockCheck, type DockCheck } from './dock-check';
 import { isCheckDue } from './watch-deadlines';
-import type { WatchEvent } from './watch-events';
+import type { WatchContext, WatchEvent } from './watch-events';
 import {
   createWatchNotifications,
   type WatchNotificationDependencies,
@@ -13,7 +13,7 @@ import {
 import { createWatchTasks, type WatchTaskDependencies } from './watch-tasks';
 import { transitionWatch } from './watch-transitions';
 
-/** Applies events to the stored watch one at a time, and keeps the system in step with it. */
+/** Applies events to the stored watch one at a time, and synchronizes tasks and notifications with it. */
 export interface WatchRunner {
   record: Pick<StoredRecord<ArrivalWatch | null>, 'getState' | 'subscribe'>;
   /** Applies `events` in order, then runs a dock check if one is due. Never rejects. */
@@ -22,8 +22,6 @@ export interface WatchRunner {
   armWatch(pendingWatch: ArrivalWatch): Promise<boolean>;
   /** Ends the watch and removes its notifications. */
   stopWatch(): Promise<void>;
-  /** Restarts tasks that ended with an earlier process, then advances the watch. */
-  resumeWatch(): Promise<void>;
   /** Resolves once the events received so far are applied. It does not wait for a dock check. */
   waitUntilIdle(): Promise<void>;
 }
@@ -65,7 +63,8 @@ export function createWatchRunner(dependencies: WatchRunnerDependencies): WatchR
     hasRecovered = true;
     if (!watch || !isMonitoring(watch)) return;
     await Promise.all([records.loadRecords(), stations.load()]);
-    if (watch.networkId !== network.getState().network.id) return stopCurrentWatch();
+    if (network.getState().isLoaded && !isInNetwork(watch, network.getState()))
+      return stopCurrentWatch();
     if (isFirstOperation) await recoverWatch(watch);
   }
 
@@ -76,12 +75,19 @@ export function createWatchRunner(dependencies: WatchRunnerDependencies): WatchR
     if (stationId) await applyEvent({ type: 'alertRecovered', watchId: watch.id, stationId });
   }
 
+  /** While the selection is unreadable, the station store may hold another network. */
+  function buildContext(watch: ArrivalWatch): WatchContext {
+    const now = clock.getNow();
+    const state = stations.getState();
+    return isInNetwork(watch, network.getState())
+      ? { now, stations: state.stations, countsUpdatedAt: state.updatedAt }
+      : { now, stations: [], countsUpdatedAt: null };
+  }
+
   async function applyEvent(event: WatchEvent): Promise<void> {
     const previous = getWatch();
     if (!previous) return;
-    const { stations: stationList, updatedAt: countsUpdatedAt } = stations.getState();
-    const context = { now: clock.getNow(), stations: stationList, countsUpdatedAt };
-    const { watch, notice } = transitionWatch(previous, event, context);
+    const { watch, notice } = transitionWatch(previous, event, buildContext(previous));
     // The notice precedes the write, so that a process death between them cannot lose an alert.
     if (notice) await notifications.sendNotice(previous, notice);
     if (watch !== previous) await storeWatch(watch);
@@ -96,7 +102,7 @@ export function createWatchRunner(dependencies: WatchRunnerDependencies): WatchR
   async function syncSystem(): Promise<void> {
     const watch = getWatch();
     await notifications.syncFallback(watch);
-    if (!watch || !isMonitoring(watch)) await tasks.stopTasks();
+    await (watch && isMonitoring(watch) ? tasks.resumeTasks(watch) : tasks.stopTasks());
   }
 
   async function stopCurrentWatch(): Promise<void> {
@@ -153,14 +159,6 @@ export function createWatchRunner(dependencies: WatchRunnerDependencies): WatchR
       });
       const watch = getWatch();
       return watch?.id === pendingWatch.id && isMonitoring(watch);
-    },
-    async resumeWatch() {
-      await enqueue(async () => {
-        await applyEvent({ type: 'timeElapsed' });
-        const watch = getWatch();
-        if (watch && isMonitoring(watch)) await tasks.resumeTasks(watch);
-      });
-      await runDueCheck();
     },
   };
 }

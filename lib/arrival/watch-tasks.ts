@@ -12,7 +12,7 @@ const RETRY_DELAY_MS = 500;
 export interface WatchTasks {
   /** Starts location updates and the geofence, with retries. Resolves false if either is refused. */
   startTasks(watch: ArrivalWatch): Promise<boolean>;
-  /** Restarts the tasks of a watch that an earlier process started. Waits for the foreground. */
+  /** Restarts the tasks of a watch that an earlier process started. Does nothing in the background. */
   resumeTasks(watch: ArrivalWatch): Promise<void>;
   stopTasks(): Promise<void>;
 }
@@ -49,11 +49,26 @@ export function createWatchTasks({
     }
   }
 
+  /** Resolves false if the app is in the background, where the timer would be frozen. */
+  function waitForRetry(): Promise<boolean> {
+    if (!device.getState().isActive) return Promise.resolve(false);
+    return new Promise((resolve) => {
+      const cancelTimer = clock.startTimer(RETRY_DELAY_MS, () => finish(true));
+      const unsubscribe = device.subscribe(({ isActive }) => {
+        if (!isActive) finish(false);
+      });
+      function finish(canRetry: boolean): void {
+        cancelTimer();
+        unsubscribe();
+        resolve(canRetry);
+      }
+    });
+  }
+
   return {
     async startTasks(watch) {
       for (let attempt = 1; !(await attemptStart(watch)); attempt += 1) {
-        if (attempt === START_ATTEMPT_COUNT || !device.getState().isActive) return false;
-        await new Promise<void>((resolve) => clock.startTimer(RETRY_DELAY_MS, resolve));
+        if (attempt === START_ATTEMPT_COUNT || !(await waitForRetry())) return false;
       }
       return true;
     },

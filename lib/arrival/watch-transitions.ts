@@ -1,6 +1,7 @@
 import type { Destination } from '@/lib/directions/directions-links';
 import { getDistanceM } from '@/lib/geo/geo-point';
 import type { Position } from '@/lib/position/location-provider';
+import { MAX_FRESH_AGE_MS } from '@/lib/stations/data-age';
 import { findNearestStations } from '@/lib/stations/find-nearest-stations';
 import { MINUTE_MS } from '@/lib/time';
 import { isMonitoring, type ArrivalWatch } from './arrival-watch';
@@ -9,6 +10,7 @@ import { contradictsEntry, isPositionUsable } from './position-rules';
 import {
   CHECK_INTERVAL_MS,
   CHECK_PERIOD_MS,
+  correctClockRollback,
   FALLBACK_DELAY_MS,
   getFailureNotice,
   WATCH_LIFETIME_MS,
@@ -26,7 +28,6 @@ import type {
 const APPROACH_DISTANCE_M = 2000;
 const AT_STATION_DISTANCE_M = 50;
 const DWELL_DURATION_MS = 2 * MINUTE_MS;
-const MAX_COUNTS_AGE_MS = 5 * MINUTE_MS;
 /** A feed that answers with counts older than this is lagging, and the alert says so. */
 const LIVE_COUNTS_AGE_MS = 2 * MINUTE_MS;
 
@@ -53,14 +54,15 @@ export function createWatch(
 
 /** The state machine of a watch. It is pure, and a repeated event changes nothing. */
 export function transitionWatch(
-  watch: ArrivalWatch,
+  storedWatch: ArrivalWatch,
   event: WatchEvent,
   context: WatchContext,
 ): Transition {
-  if (!isMonitoring(watch)) return { watch };
+  if (!isMonitoring(storedWatch)) return { watch: storedWatch };
+  const { now } = context;
+  const watch = correctClockRollback(storedWatch, now);
   if (watch.state === 'triggered') return transitionTriggered(watch, event, context);
 
-  const { now } = context;
   if (now >= watch.expiresAt) return endWatch(watch, 'expired', now, { kind: 'expired' });
   if (event.type === 'stopRequested') return endWatch(watch, 'cancelled', now);
   if (event.type === 'monitoringLost') {
@@ -68,6 +70,7 @@ export function transitionWatch(
   }
   if (watch.state === 'pending') return transitionPending(watch, event, now);
   if ('watchId' in event && event.watchId !== watch.id) return { watch };
+  if (event.type === 'alertRecovered') return { watch: triggerWatch(watch, event.stationId, now) };
   if (watch.enteredAt === null) return transitionApproaching(watch, event, now);
   return transitionSearching(watch, watch.enteredAt + CHECK_PERIOD_MS, event, context);
 }
@@ -109,7 +112,6 @@ function transitionSearching(
   context: WatchContext,
 ): Transition {
   const { now } = context;
-  if (event.type === 'alertRecovered') return { watch: triggerWatch(watch, event.stationId, now) };
   if (now >= failsAt + FALLBACK_DELAY_MS) {
     return endWatch(watch, 'failed', now, getFailureNotice(watch));
   }
@@ -201,7 +203,7 @@ function getCountsAgeMs({ now, countsUpdatedAt }: WatchContext): number {
 }
 
 function areCountsUsable(context: WatchContext): boolean {
-  return getCountsAgeMs(context) < MAX_COUNTS_AGE_MS;
+  return getCountsAgeMs(context) < MAX_FRESH_AGE_MS;
 }
 
 function findDockNotice(
@@ -226,7 +228,16 @@ function scheduleNextCheck(
 }
 
 function triggerWatch(watch: ArrivalWatch, suggestedStationId: string, now: number): ArrivalWatch {
-  return { ...watch, state: 'triggered', suggestedStationId, triggeredAt: now, shortage: null };
+  // A recovered alert may belong to an entry that was never stored, and so has no check scheduled.
+  const nextCheckAt = watch.nextCheckAt ?? now;
+  return {
+    ...watch,
+    state: 'triggered',
+    suggestedStationId,
+    triggeredAt: now,
+    nextCheckAt,
+    shortage: null,
+  };
 }
 
 function endWatch(

@@ -5,7 +5,7 @@ import type { NetworkStore } from '@/lib/networks/network-store';
 import type { PermissionStore } from '@/lib/permissions/permission-store';
 import { getTurnDeg } from '@/lib/position/angles';
 import type { PositionStore } from '@/lib/position/position-store';
-import { createRestartableTimer } from '@/lib/position/restartable-timer';
+import { createRestartableTimer } from '@/lib/restartable-timer';
 import { isOutsideServiceArea } from '@/lib/position/service-area';
 import type { Services } from '@/lib/services';
 import type { StationStore } from '@/lib/stations/station-store';

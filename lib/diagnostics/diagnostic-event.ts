@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { WATCH_STATES } from '@/lib/arrival/arrival-watch';
 
 export const FEATURES = [
   'directions',
@@ -42,7 +43,7 @@ export const loggedEventSchema = v.variant('type', [
   }),
   v.object({
     type: v.literal('watchChanged'),
-    state: v.picklist(['pending', 'armed', 'triggered', 'cancelled', 'expired', 'failed']),
+    state: v.picklist(WATCH_STATES),
   }),
   v.object({ type: v.literal('storageFailed'), operation: v.picklist(['read', 'write']) }),
   v.object({

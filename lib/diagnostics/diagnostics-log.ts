@@ -4,6 +4,7 @@ import type { Services } from '@/lib/services';
 import { createValueParser, type RecordDefinition } from '@/lib/storage/record-definition';
 import type { RecordStorage } from '@/lib/storage/record-storage';
 import { createStoredRecord, type StoredRecord } from '@/lib/storage/stored-record';
+import { MAX_DATE_MS } from '@/lib/time';
 import {
   ERROR_CLASSES,
   FEATURES,
@@ -14,7 +15,6 @@ import {
 
 export const MAX_ENTRY_COUNT = 200;
 
-const MAX_DATE_MS = 8.64e15;
 const countSchema = v.pipe(v.number(), v.integer(), v.minValue(1));
 
 const diagnosticsSchema = v.object({

@@ -8,10 +8,7 @@ import {
   type TravelMode,
 } from './directions-links';
 
-/**
- * The supported apps of each OS. An app is installed when its `probeUrl`
- * opens.
- */
+/** The supported apps of each OS. An app is installed when its `probeUrl` is null or can be opened. */
 const KNOWN_APPS: Record<DeviceInfo['os'], { app: NavigationApp; probeUrl: string | null }[]> = {
   ios: [
     { app: 'apple', probeUrl: null },

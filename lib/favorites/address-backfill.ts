@@ -1,6 +1,7 @@
 import type { DeviceStore } from '@/lib/device/device-store';
 import type { AddressLookup } from '@/lib/geocoding/address-lookup';
-import type { Services, Unsubscribe } from '@/lib/services';
+import { createRestartableTimer } from '@/lib/restartable-timer';
+import type { Services } from '@/lib/services';
 import { MINUTE_MS } from '@/lib/time';
 import type { OrderedEntry, OrderedList } from './ordered-list';
 
@@ -26,8 +27,8 @@ export function startAddressBackfill(
   const failedIds = new Set<string>();
   /** Entries for which the geocoder has no address. They are requested again at the next launch. */
   const unmatchedIds = new Set<string>();
+  const retryTimer = createRestartableTimer(services.clock, retryFailedRequests);
   let isRequesting = false;
-  let cancelRetryTimer: Unsubscribe | undefined;
 
   async function fillNextAddress(): Promise<void> {
     const { isActive, isConnected } = device.getState();
@@ -46,8 +47,7 @@ export function startAddressBackfill(
       else unmatchedIds.add(entry.id);
     } catch {
       failedIds.add(entry.id);
-      cancelRetryTimer?.();
-      cancelRetryTimer = services.clock.startTimer(RETRY_INTERVAL_MS, retryFailedRequests);
+      retryTimer.start(RETRY_INTERVAL_MS);
     }
     isRequesting = false;
     await fillNextAddress();

@@ -74,7 +74,10 @@ export function createOrderedList<Entry extends OrderedEntry>(
 
   function deriveState(): OrderedListState<Entry> {
     const { value, isLoaded } = record.getState();
-    return { entries: selectEntries(value, getNetworkId()), isLoaded };
+    return {
+      entries: selectEntries(value, getNetworkId()),
+      isLoaded: isLoaded && network.getState().isLoaded,
+    };
   }
 
   const store = createStore(deriveState);
@@ -84,7 +87,9 @@ export function createOrderedList<Entry extends OrderedEntry>(
     }
   });
   network.subscribe((state, previous) => {
-    if (state.network !== previous.network) store.setState(deriveState());
+    if (state.network !== previous.network || state.isLoaded !== previous.isLoaded) {
+      store.setState(deriveState());
+    }
   });
 
   /** Stores the order that `change` returns. Writes nothing when no entry changed or moved. */

@@ -136,10 +136,12 @@ export function createFeedClient(options: FeedClientOptions): FeedClient {
     const maxAgeMs = isStatusOnly ? Infinity : METADATA_MAX_AGE_MS;
     discovery = null;
     const urls = await resolveUrls(maxAgeMs);
+    // Dock counts need no vehicle types, so a failing file must not delay an arrival check.
+    const skipsVehicleTypes = isStatusOnly && metadata.information && !metadata.vehicleTypes;
     const [status, information, vehicleTypes] = await Promise.all([
       fetchStatus(urls),
       resolveInformation(urls, maxAgeMs),
-      resolveVehicleTypes(urls, maxAgeMs),
+      skipsVehicleTypes ? null : resolveVehicleTypes(urls, maxAgeMs),
     ]);
     const isDueEarly = !isStatusOnly && isInformationDueEarly(information, status);
     const currentInformation = isDueEarly ? await resolveInformation(urls, 0) : information;

@@ -3,10 +3,16 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { DEFAULT_NETWORK, type Network } from '@/constants/networks';
 import type { DeviceStore } from '@/lib/device/device-store';
+import type { Position } from '@/lib/position/location-provider';
 import type { PositionStore } from '@/lib/position/position-store';
+import type { Services } from '@/lib/services';
 import { createValueParser, type RecordDefinition } from '@/lib/storage/record-definition';
 import type { RecordStorage } from '@/lib/storage/record-storage';
+import { HOUR_MS } from '@/lib/time';
 import { findCoveringNetwork, findNetworkById } from './find-networks';
+
+/** The system's last known position can date from before a journey to another city. */
+const MAX_POSITION_AGE_MS = HOUR_MS;
 
 const selectionSchema = v.object({
   /** Null until the first position or the rider chooses a network. */
@@ -26,6 +32,8 @@ const SELECTION_RECORD: RecordDefinition<v.InferOutput<typeof selectionSchema>> 
 export interface NetworkState {
   /** The selected network; `DEFAULT_NETWORK` until the stored selection has loaded. */
   network: Network;
+  /** While false, `network` may not be the rider's, so nothing is discarded for differing from it. */
+  isLoaded: boolean;
   /** Another network, in whose city the rider is. Offered during one run of the app. */
   offeredNetwork: Network | null;
   /** True while neither a position nor the rider has chosen a city, unless dismissed. */
@@ -33,7 +41,7 @@ export interface NetworkState {
 }
 
 export interface NetworkStore extends StoreApi<NetworkState> {
-  /** Resolves once the stored selection has been read. Never rejects. */
+  /** Resolves once the stored selection has been read or has failed to. Never rejects. */
   load(): Promise<void>;
   selectNetwork(network: Network): void;
   dismissOffer(): void;
@@ -41,23 +49,35 @@ export interface NetworkStore extends StoreApi<NetworkState> {
 }
 
 interface Dependencies {
+  services: Pick<Services, 'clock'>;
   records: RecordStorage;
   device: DeviceStore;
   position: PositionStore;
 }
 
-export function createNetworkStore({ records, device, position }: Dependencies): NetworkStore {
+export function createNetworkStore({
+  services,
+  records,
+  device,
+  position,
+}: Dependencies): NetworkStore {
   const selection = records.openRecord(SELECTION_RECORD);
   const store = createStore<NetworkState>(() => ({
     network: DEFAULT_NETWORK,
+    isLoaded: false,
     offeredNetwork: null,
     hasDefaultCityNotice: false,
   }));
   /** The network whose offer started in this run, and has been neither accepted nor dismissed. */
   let openOffer: Network | null = null;
 
+  function getRecentPosition(): Position | null {
+    const fix = position.getState().position;
+    return fix && services.clock.getNow() - fix.timestamp < MAX_POSITION_AGE_MS ? fix : null;
+  }
+
   function findLocalNetwork(): Network | null {
-    const point = position.getState().position;
+    const point = getRecentPosition();
     return point && findCoveringNetwork(point);
   }
 
@@ -89,13 +109,14 @@ export function createNetworkStore({ records, device, position }: Dependencies):
     const isInOtherCity = isLoaded && localNetwork !== null && localNetwork !== network;
     const isOfferDue = isInOtherCity && !value.offeredNetworkIds.includes(localNetwork.id);
 
-    if (isUnselected && position.getState().position) {
+    if (isUnselected && getRecentPosition()) {
       selectNetwork(localNetwork ?? DEFAULT_NETWORK);
     } else if (isOfferDue && device.getState().isActive) {
       startOffer(localNetwork);
     } else {
       const state = {
         network,
+        isLoaded,
         offeredNetwork: openOffer === localNetwork ? openOffer : null,
         hasDefaultCityNotice: isUnselected && !value.isNoticeDismissed,
       };

@@ -62,6 +62,12 @@ export function createPermissionStore({
     return status === 'undetermined' && wasRequested ? 'denied' : status;
   }
 
+  /** The system offers "Always" again after a reset, and once "Allow Once" has lapsed. */
+  function forgetBackgroundRequest(): void {
+    if (!requestedKinds.getState().value.includes('background')) return;
+    void requestedKinds.update((kinds) => kinds.filter((kind) => kind !== 'background'));
+  }
+
   async function refresh(): Promise<PermissionState> {
     try {
       const [permissions, notifications] = await Promise.all([
@@ -69,13 +75,10 @@ export function createPermissionStore({
         notifier.getPermission(),
         requestedKinds.load(),
       ]);
+      if (permissions.foreground === 'undetermined') forgetBackgroundRequest();
       store.setState({
         ...permissions,
-        // "Always" can be requested again once "Allow Once" has lapsed.
-        background:
-          permissions.foreground === 'granted'
-            ? resolveRefusal('background', permissions.background)
-            : permissions.background,
+        background: resolveRefusal('background', permissions.background),
         notifications: resolveRefusal('notifications', notifications),
         isLoaded: true,
       });

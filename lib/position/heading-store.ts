@@ -3,7 +3,7 @@ import type { Clock } from '@/lib/services';
 import { SECOND_MS } from '@/lib/time';
 import { getRidingCourseDeg, rejectJitter, smoothHeading } from './heading-filter';
 import type { CompassReading, Position } from './location-provider';
-import { createRestartableTimer } from './restartable-timer';
+import { createRestartableTimer } from '@/lib/restartable-timer';
 
 export const HEADING_INTERVAL_MS = 100;
 /** The course stays the source for this long after the last fix at riding speed. */

@@ -12,7 +12,7 @@ import { createHeadingStore, type HeadingStore } from './heading-store';
 import { getForegroundAccess, type ForegroundAccess } from './foreground-access';
 import { DISMISSED_HINTS_RECORD, type LocationHint } from './location-hints';
 import type { Position } from './location-provider';
-import { createRestartableTimer } from './restartable-timer';
+import { createRestartableTimer } from '@/lib/restartable-timer';
 import { createSensorSubscription } from './sensor-subscription';
 
 export const MAX_FIX_AGE_MS = MINUTE_MS;

@@ -1,7 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DeviceStore } from '@/lib/device/device-store';
 import type { AddressLookup, AddressMatch } from '@/lib/geocoding/address-lookup';
+import type { NetworkStore } from '@/lib/networks/network-store';
 import type { PermissionStore } from '@/lib/permissions/permission-store';
+import { createRestartableTimer } from '@/lib/restartable-timer';
 import type { Services, Unsubscribe } from '@/lib/services';
 import { normalizeQuery, parseQuery } from './search-query';
 
@@ -25,7 +27,7 @@ export interface SearchSession extends StoreApi<SearchSessionState> {
   setInput(input: string): void;
   /** Requests addresses at once. It also serves as Retry. */
   submitQuery(): void;
-  /** Resumes a blocked search when the connection or permission arrives, until unsubscribed. */
+  /** Until unsubscribed, searches again when the connection or permission arrives or the city changes. */
   start(): Unsubscribe;
 }
 
@@ -33,6 +35,7 @@ interface Dependencies {
   services: Pick<Services, 'clock' | 'deviceInfo'>;
   device: DeviceStore;
   permissions: PermissionStore;
+  network: NetworkStore;
   addressLookup: AddressLookup;
 }
 
@@ -40,6 +43,7 @@ export function createSearchSession({
   services: { clock, deviceInfo },
   device,
   permissions,
+  network,
   addressLookup,
 }: Dependencies): SearchSession {
   const store = createStore<SearchSessionState>(() => ({
@@ -47,7 +51,7 @@ export function createSearchSession({
     query: '',
     addressSearch: { status: 'idle' },
   }));
-  let cancelTimer: Unsubscribe | undefined;
+  const debounceTimer = createRestartableTimer(clock, runSearch);
   let currentRequestId = 0;
 
   const setAddressSearch = (addressSearch: AddressSearchState): void =>
@@ -60,7 +64,7 @@ export function createSearchSession({
   }
 
   function cancelSearch(): void {
-    cancelTimer?.();
+    debounceTimer.cancel();
     currentRequestId += 1;
   }
 
@@ -83,7 +87,7 @@ export function createSearchSession({
     cancelSearch();
     const blocker = getBlocker();
     setAddressSearch({ status: blocker ?? 'loading' });
-    if (!blocker) cancelTimer = clock.startTimer(ADDRESS_DEBOUNCE_MS, runSearch);
+    if (!blocker) debounceTimer.start(ADDRESS_DEBOUNCE_MS);
   }
 
   // Scheduling outlasts Android's permission prompt, under which the geocoder is paused.
@@ -112,9 +116,14 @@ export function createSearchSession({
     start() {
       const unsubscribeFromDevice = device.subscribe(resumeBlockedSearch);
       const unsubscribeFromPermissions = permissions.subscribe(resumeBlockedSearch);
+      const unsubscribeFromNetwork = network.subscribe((state, previous) => {
+        const isSearching = store.getState().addressSearch.status !== 'idle';
+        if (isSearching && state.network !== previous.network) scheduleSearch();
+      });
       return () => {
         unsubscribeFromDevice();
         unsubscribeFromPermissions();
+        unsubscribeFromNetwork();
         cancelSearch();
       };
     },

@@ -1,5 +1,5 @@
 import { MAP_MODES, type MapMode } from './station';
-import type { StationState } from './station-store';
+import type { StationState } from './station-state';
 
 type BikeTypes = Pick<StationState, 'hasMechanicalBikes' | 'hasEbikes'>;
 

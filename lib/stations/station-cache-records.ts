@@ -4,6 +4,7 @@ import { isJsonObject, type JsonObject } from '@/lib/gbfs/feed-values';
 import type { StationInformation } from '@/lib/gbfs/station-information';
 import { VEHICLE_KINDS, type VehicleType } from '@/lib/gbfs/vehicle-types';
 import type { RecordDefinition } from '@/lib/storage/record-definition';
+import { MAX_DATE_MS } from '@/lib/time';
 import type { BikeTypesSeenAt } from './bike-types';
 import type { Station } from './station';
 
@@ -23,9 +24,8 @@ function isCount(value: unknown): value is number {
   return typeof value === 'number' && value >= 0 && value % 1 === 0;
 }
 
-/** The upper bound is the largest value that Date accepts. */
 function isTimestamp(value: unknown): value is number {
-  return typeof value === 'number' && value >= 0 && value <= 8.64e15;
+  return typeof value === 'number' && value >= 0 && value <= MAX_DATE_MS;
 }
 
 function isStationInformation(value: unknown): value is StationInformation & JsonObject {

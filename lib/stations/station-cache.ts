@@ -9,13 +9,14 @@ type CacheRecord<T> = RecordDefinition<T | null>;
  * record it is never backed up, and a failure goes to diagnostics instead of to the rider.
  */
 export interface StationCache {
-  /** Resolves null when nothing usable is stored, and removes a value of another network. */
+  /** Resolves null when nothing usable is stored for `networkId`. */
   read<T extends { networkId: string }>(
     record: CacheRecord<T>,
     networkId: string,
   ): Promise<T | null>;
   /** Resolves false when the write failed. */
   write<T>(record: CacheRecord<T>, value: T): Promise<boolean>;
+  remove(key: string): Promise<void>;
 }
 
 export function createStationCache(
@@ -29,7 +30,6 @@ export function createStationCache(
         if (text === null) return null;
         const value = decodeRecord(record, text)?.value;
         if (value?.networkId === networkId) return value;
-        await storage.removeItem(record.key);
       } catch {
         diagnostics.recordEvent({ type: 'storageFailed', operation: 'read' });
       }
@@ -44,5 +44,9 @@ export function createStationCache(
         return false;
       }
     },
+    remove: (key) =>
+      storage
+        .removeItem(key)
+        .catch(() => diagnostics.recordEvent({ type: 'storageFailed', operation: 'write' })),
   };
 }

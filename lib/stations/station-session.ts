@@ -4,13 +4,15 @@ import { createFeedClient, type FeedClient, type FeedMetadata } from '@/lib/gbfs
 import { FeedError } from '@/lib/gbfs/feed-error';
 import type { FeedResponse } from '@/lib/gbfs/feed-transport';
 import type { Services } from '@/lib/services';
-import { MINUTE_MS } from '@/lib/time';
+import { MINUTE_MS, SECOND_MS } from '@/lib/time';
 import { NO_BIKE_TYPES_SEEN, updateBikeTypesSeenAt } from './bike-types';
 import { createStationCache } from './station-cache';
 import { METADATA_RECORD, SNAPSHOT_RECORD, type CachedSnapshot } from './station-cache-records';
 
 /** Request timeouts end a refresh sooner, unless the process was suspended during it. */
-const MAX_REFRESH_DURATION_MS = MINUTE_MS;
+const MAX_SHARED_AGE_MS = MINUTE_MS;
+/** An arrival check cannot wait for an older refresh, which has probably stalled. */
+const MAX_STATUS_ONLY_SHARED_AGE_MS = 5 * SECOND_MS;
 
 interface StationSessionOptions {
   services: Pick<Services, 'clock' | 'storage' | 'feedTransport'>;
@@ -29,6 +31,7 @@ export interface StationSession {
   refresh(isStatusOnly: boolean): Promise<boolean>;
   /** No request starts, no callback runs and nothing is stored after this call. */
   close(): void;
+  removeCache(): void;
 }
 
 export function openStationSession(options: StationSessionOptions): StationSession {
@@ -109,7 +112,8 @@ export function openStationSession(options: StationSessionOptions): StationSessi
 
   function refresh(isStatusOnly: boolean): Promise<boolean> {
     const now = services.clock.getNow();
-    if (pendingRefresh && Math.abs(now - pendingRefresh.startedAt) < MAX_REFRESH_DURATION_MS) {
+    const maxAgeMs = isStatusOnly ? MAX_STATUS_ONLY_SHARED_AGE_MS : MAX_SHARED_AGE_MS;
+    if (pendingRefresh && Math.abs(now - pendingRefresh.startedAt) < maxAgeMs) {
       return pendingRefresh.result;
     }
     const result = runRefresh(isStatusOnly);
@@ -122,5 +126,9 @@ export function openStationSession(options: StationSessionOptions): StationSessi
     isClosed = true;
   }
 
-  return { network, cacheRead, refresh, close };
+  function removeCache(): void {
+    for (const { key } of [SNAPSHOT_RECORD, METADATA_RECORD]) void cache.remove(key);
+  }
+
+  return { network, cacheRead, refresh, close, removeCache };
 }

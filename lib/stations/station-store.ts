@@ -2,7 +2,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DeviceStore } from '@/lib/device/device-store';
 import type { DiagnosticsRecorder } from '@/lib/diagnostics/diagnostic-event';
 import type { NetworkStore } from '@/lib/networks/network-store';
-import type { Services, Unsubscribe } from '@/lib/services';
+import { createRestartableTimer } from '@/lib/restartable-timer';
+import type { Services } from '@/lib/services';
 import { MINUTE_MS } from '@/lib/time';
 import { getAgeChangeDelayMs, getDataAge } from './data-age';
 import { openStationSession, type StationSession } from './station-session';
@@ -20,7 +21,8 @@ export interface StationStore extends StoreApi<StationState> {
   load(): Promise<void>;
   /**
    * Resolves true on success and never rejects. Concurrent calls share one request.
-   * `isStatusOnly` skips station information that is due, provided a cached copy exists.
+   * `isStatusOnly` skips the other files, provided that station information is cached, and
+   * replaces a request that has been pending for 5 s.
    */
   refresh(options?: { isStatusOnly?: boolean }): Promise<boolean>;
 }
@@ -41,21 +43,19 @@ export function createStationStore({
 }: Dependencies): StationStore {
   const { clock } = services;
   const store = createStore<StationState>(() => EMPTY_STATION_STATE);
+  const ageTimer = createRestartableTimer(clock, updateAge);
+  const refreshTimer = createRestartableTimer(clock, restartPolling);
   let session: StationSession | undefined;
-  let cancelAgeTimer: Unsubscribe | undefined;
-  let cancelRefreshTimer: Unsubscribe | undefined;
 
   function updateAge(): void {
-    cancelAgeTimer?.();
+    ageTimer.cancel();
     const state = store.getState();
     if (state.updatedAt === null) return;
     const now = clock.getNow();
     // Setting the clock back must not make the data younger.
     const updatedAt = Math.min(state.updatedAt, now - state.ageMinutes * MINUTE_MS);
     const { ageMinutes, isStale } = getDataAge(updatedAt, now);
-    if (device.getState().isActive) {
-      cancelAgeTimer = clock.startTimer(getAgeChangeDelayMs(updatedAt, now), updateAge);
-    }
+    if (device.getState().isActive) ageTimer.start(getAgeChangeDelayMs(updatedAt, now));
     const hasChanged =
       updatedAt !== state.updatedAt || ageMinutes !== state.ageMinutes || isStale !== state.isStale;
     if (hasChanged) store.setState({ updatedAt, ageMinutes, isStale });
@@ -101,9 +101,9 @@ export function createStationStore({
 
   /** Refreshes now and at every interval from now. Stops instead while the app is not active. */
   async function restartPolling(): Promise<void> {
-    cancelRefreshTimer?.();
+    refreshTimer.cancel();
     if (!device.getState().isActive) return;
-    cancelRefreshTimer = clock.startTimer(REFRESH_INTERVAL_MS, () => void restartPolling());
+    refreshTimer.start(REFRESH_INTERVAL_MS);
     // A request from before a reconnection or a suspension is likely to fail for that reason.
     const isJoiningRequest = store.getState().isRefreshing;
     const joinedSession = session;
@@ -119,8 +119,10 @@ export function createStationStore({
     void restartPolling();
   });
 
-  network.subscribe((state) => {
+  network.subscribe((state, previous) => {
     if (!session || session.network === state.network) return;
+    // When the selection loads late, the cache belongs to the network that it names.
+    if (previous.isLoaded) session.removeCache();
     resolveSession();
     void restartPolling();
   });

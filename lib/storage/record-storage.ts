@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createRestartableTimer } from '@/lib/restartable-timer';
 import type { Services } from '@/lib/services';
 import { SECOND_MS } from '@/lib/time';
 import type { RecordDefinition } from './record-definition';
@@ -22,26 +23,27 @@ export interface RecordStorage extends StoreApi<RecordStorageState> {
 export function createRecordStorage({
   storage,
   clock,
-}: Pick<Services, 'storage' | 'clock'>): RecordStorage {
+  lifecycle,
+}: Pick<Services, 'storage' | 'clock' | 'lifecycle'>): RecordStorage {
   const store = createStore<RecordStorageState>(() => ({ failure: null }));
   const records: Pick<StoredRecord<unknown>, 'getState' | 'load' | 'flush'>[] = [];
-  let isRetryScheduled = false;
+  const retryTimer = createRestartableTimer(clock, retryFailures);
 
   function updateFailure(): void {
     const failure = records.map((record) => record.getState().failure).find(Boolean) ?? null;
     if (failure !== store.getState().failure) store.setState({ failure });
-    if (failure === null || isRetryScheduled) return;
-    isRetryScheduled = true;
-    clock.startTimer(RETRY_INTERVAL_MS, () => {
-      isRetryScheduled = false;
-      void retryFailures();
-    });
+    if (failure !== null && !retryTimer.isPending()) retryTimer.start(RETRY_INTERVAL_MS);
   }
 
   async function retryFailures(): Promise<void> {
     await Promise.all(records.map((record) => record.flush()));
     updateFailure();
   }
+
+  // In the background `retryTimer` is frozen, and the process may end without notice.
+  lifecycle.subscribe(() => {
+    if (store.getState().failure !== null) void retryFailures();
+  });
 
   return {
     ...store,

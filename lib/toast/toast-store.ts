@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Clock, Unsubscribe } from '@/lib/services';
+import { createRestartableTimer } from '@/lib/restartable-timer';
+import type { Clock } from '@/lib/services';
 import { SECOND_MS } from '@/lib/time';
 
 const MESSAGE_DURATION_MS = 5 * SECOND_MS;
@@ -18,17 +19,15 @@ export interface ToastStore extends StoreApi<{ toast: Toast | null }> {
 
 export function createToastStore(clock: Clock): ToastStore {
   const store = createStore<{ toast: Toast | null }>(() => ({ toast: null }));
-  let cancelTimer: Unsubscribe | undefined;
+  const dismissTimer = createRestartableTimer(clock, dismissToast);
 
   function dismissToast(): void {
-    cancelTimer?.();
+    dismissTimer.cancel();
     store.setState({ toast: null });
   }
 
   function showToast(toast: Toast): void {
-    cancelTimer?.();
-    const durationMs = toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS;
-    cancelTimer = clock.startTimer(durationMs, dismissToast);
+    dismissTimer.start(toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
     store.setState({ toast });
   }
 

@@ -34,6 +34,20 @@ describe('status requests', () => {
     expect(takeRequestedFiles(phone)).toEqual(['station_status.json']);
   });
 
+  it('are the only requests on entry although vehicle types are missing', async () => {
+    const { phone, openApp, rideTo } = await startRide();
+    const { fetchText } = phone.feed.transport;
+    jest.spyOn(phone.feed.transport, 'fetchText').mockImplementation(async (url, signal) => {
+      const response = await fetchText(url, signal);
+      return url.endsWith('vehicle_types.json') ? { status: 503, body: '' } : response;
+    });
+    phone.storage.items.delete('feed-metadata');
+    await openApp();
+    takeRequestedFiles(phone);
+    await rideTo(390);
+    expect(takeRequestedFiles(phone)).toEqual(['station_status.json']);
+  });
+
   it('repeat every minute while docks are full', async () => {
     const { phone, rideTo } = await startRide();
     phone.feed.setFault('zeroDocks');
@@ -72,6 +86,16 @@ describe('entry', () => {
     phone.feed.setFault(null);
     await flushPromises();
     expect(listNoticeKinds(phone)).toEqual(['docksUnknown', 'suggestion']);
+  });
+
+  it('does not wait for a request that hangs since before the app left the foreground', async () => {
+    const { phone, stores, rideTo } = await startRide();
+    jest.spyOn(phone.feed.transport, 'fetchText').mockReturnValueOnce(new Promise(() => {}));
+    void stores.stations.refresh();
+    await phone.clock.advance(20 * SECOND_MS);
+    phone.feed.updateStation(BEST_STATION.id, { docks: 0 });
+    await rideTo(390);
+    expect(getLastNotification(phone).data.stationId).toBe(NEXT_STATION.id);
   });
 
   it('alerts when a dock frees up during the retries', async () => {

@@ -1,4 +1,5 @@
 import { createAppStores } from '@/lib/create-app-stores';
+import { updateSettings } from '@/lib/settings/settings';
 import { HOUR_MS, MINUTE_MS } from '@/lib/time';
 import {
   BEST_STATION,
@@ -96,6 +97,56 @@ it('keeps the tasks while storage is unreadable, and alerts once it is readable'
   ride.phone.state.setState({ storageFault: null, isAppActive: false });
   await ride.rideTo(390);
   expect(listNoticeKinds(ride.phone)).toEqual(['suggestion']);
+});
+
+it('resumes location updates on Android once storage is readable', async () => {
+  const ride = await startRide();
+  ride.phone.state.setState({ storageFault: 'read' });
+  await ride.openApp();
+  ride.phone.state.setState({ storageFault: null });
+  await ride.phone.clock.advance(MINUTE_MS);
+  ride.phone.state.setState({ isAppActive: false });
+  await ride.rideTo(390);
+  expect(listNoticeKinds(ride.phone)).toEqual(['suggestion']);
+});
+
+it('retries location updates that are refused when the rider reopens the app', async () => {
+  const ride = await startRide();
+  ride.phone.arrival.tasks.setState({ refusedUpdateStartCount: 2 });
+  await ride.openApp();
+  await ride.phone.clock.advance(MINUTE_MS);
+  ride.phone.state.setState({ isAppActive: false });
+  await ride.rideTo(390);
+  expect(listNoticeKinds(ride.phone)).toEqual(['suggestion']);
+});
+
+it('stops tasks that have no stored watch once storage is readable', async () => {
+  const ride = await startRide();
+  ride.phone.storage.items.clear();
+  ride.phone.state.setState({ storageFault: 'read' });
+  await ride.openApp();
+  await ride.phone.clock.advance(MINUTE_MS);
+  ride.phone.state.setState({ storageFault: null });
+  await ride.phone.clock.advance(MINUTE_MS);
+  expect(listBackgroundWork(ride.phone)).toEqual([]);
+});
+
+it('does not repeat an alert whose entry could not be stored', async () => {
+  const ride = await startRide();
+  ride.phone.state.setState({ storageFault: 'write' });
+  await ride.rideTo(390);
+  await ride.openApp();
+  expect(listNoticeKinds(ride.phone)).toEqual(['suggestion']);
+});
+
+it('schedules the fallback in the language that the rider chose during the watch', async () => {
+  const { phone, stores } = await startRide();
+  updateSettings(stores.settings, { language: 'fr' });
+  await phone.clock.advance(MINUTE_MS);
+  phone.killProcess();
+  await phone.clock.advance(4 * HOUR_MS);
+  const { t } = stores.locale.getState();
+  expect(getLastNotification(phone).title).toBe(t('arrival.notice.expired.title'));
 });
 
 it.each(CALL_INDEXES)(

@@ -12,6 +12,7 @@ import {
   listNoticeKinds,
   startRide,
 } from '@/test/support/arrival-ride';
+import { PARIS } from '@/test/support/networks';
 import { flushPromises } from '@/test/support/test-phone';
 
 const NOT_ASKED = {
@@ -119,6 +120,12 @@ describe('permissions that were never requested', () => {
     expect(ride.phone.location.shownPrompts).toEqual([]);
   });
 
+  it('start no watch when the first position selects another city', async () => {
+    const ride = await createRide({ ...NOT_ASKED, riderPoint: PARIS.center });
+    expect(await answerDisclosure(ride, true)).toEqual({ isStarted: false, reason: 'declined' });
+    expect(listBackgroundWork(ride.phone)).toEqual([]);
+  });
+
   it('stop at the first refusal', async () => {
     const promptAnswers = {
       foreground: 'granted',
@@ -167,6 +174,36 @@ it.each(['refusedUpdateStartCount', 'refusedGeofenceStartCount'])(
     expect(phone.state.getState().openedUrls).toEqual([]);
   },
 );
+
+it('rolls back when the rider leaves the app between two attempts', async () => {
+  const { phone, startWatch, getWatch } = await createRide();
+  phone.arrival.tasks.setState({ refusedGeofenceStartCount: 1 });
+  void startWatch();
+  await flushPromises();
+  phone.state.setState({ isAppActive: false });
+  await phone.clock.advance(MINUTE_MS);
+  expect(getWatch()?.state).toBe('failed');
+  expect(listBackgroundWork(phone)).toEqual([]);
+});
+
+it('does not report a start when the watch is cancelled during its first check', async () => {
+  const { phone, stores, startWatch } = await createRide({ riderPoint: getPointOnRoute(300) });
+  phone.feed.setFault('slow');
+  const result = startWatch();
+  await flushPromises();
+  await stores.arrival.cancelWatch();
+  phone.feed.setFault(null);
+  expect(await result).toEqual({ isStarted: false, reason: 'declined' });
+});
+
+it('starts again after an attempt that threw', async () => {
+  const { stores, startWatch } = await createRide();
+  jest.spyOn(stores.services, 'createUuid').mockImplementationOnce(() => {
+    throw new Error('The native module failed');
+  });
+  expect(await startWatch()).toEqual({ isStarted: false, reason: 'systemRefused' });
+  expect((await startWatch()).isStarted).toBe(true);
+});
 
 it('does not start a watch that cannot be stored', async () => {
   const { phone, startWatch } = await createRide({ storageFault: 'write' });

@@ -1,5 +1,6 @@
 import { DEFAULT_NETWORK } from '@/constants/networks';
 import { offsetPoint, type GeoPoint } from '@/lib/geo/geo-point';
+import { HOUR_MS } from '@/lib/time';
 import { OSLO, PARIS, UNCOVERED_POINT } from '@/test/support/networks';
 import {
   createTestPhone,
@@ -32,6 +33,7 @@ describe('first position', () => {
     const network = await launchAt(createTestPhone(), offsetPoint(PARIS.center, 49_000, 0));
     expect(network.getState()).toEqual({
       network: PARIS,
+      isLoaded: true,
       offeredNetwork: null,
       hasDefaultCityNotice: false,
     });
@@ -43,6 +45,20 @@ describe('first position', () => {
       network: DEFAULT_NETWORK,
       hasDefaultCityNotice: false,
     });
+  });
+
+  test('is not a fix that the system cached hours ago', async () => {
+    const phone = createTestPhone({ riderPoint: null });
+    const timestamp = phone.clock.getNow() - 5 * HOUR_MS;
+    phone.location.setCachedPosition({
+      ...PARIS.center,
+      accuracyM: 10,
+      speedMps: 0,
+      courseDeg: null,
+      timestamp,
+    });
+    await launchAt(phone, null);
+    expect((await launchAt(phone, OSLO.center)).getState().network).toBe(OSLO);
   });
 
   test('is awaited with a notice', async () => {
@@ -88,6 +104,7 @@ describe('later runs', () => {
     const network = await launchAt(phone, null);
     expect(network.getState()).toEqual({
       network: PARIS,
+      isLoaded: true,
       offeredNetwork: null,
       hasDefaultCityNotice: false,
     });
@@ -137,6 +154,7 @@ describe('later runs', () => {
     network.selectNetwork(OSLO);
     expect(network.getState()).toEqual({
       network: OSLO,
+      isLoaded: true,
       offeredNetwork: null,
       hasDefaultCityNotice: false,
     });

@@ -30,3 +30,14 @@ test('an "Always" permission that was never requested reads as undetermined', as
 
   expect(permissions.getState().background).toBe('undetermined');
 });
+
+test('"Always" can be requested again after the location permission was reset', async () => {
+  const phone = createTestPhone({ os: 'ios', background: 'undetermined' });
+  await (await launchApp(phone)).permissions.request('background');
+  phone.state.setState({ foreground: 'undetermined', background: 'undetermined' });
+  const { permissions } = await launchApp(phone);
+
+  await permissions.request('foreground');
+
+  expect(permissions.getState().background).toBe('undetermined');
+});

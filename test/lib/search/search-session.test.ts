@@ -1,5 +1,6 @@
 import { ADDRESS_DEBOUNCE_MS, createSearchSession } from '@/lib/search/search-session';
 import { MINUTE_MS } from '@/lib/time';
+import { PARIS } from '@/test/support/networks';
 import {
   createTestPhone,
   flushPromises,
@@ -126,4 +127,12 @@ test('resumes when the rider returns from granting permission in Settings', asyn
   phone.state.setState({ isAppActive: true });
   await phone.clock.advance(ADDRESS_DEBOUNCE_MS);
   expect(getSearch().status).toBe('complete');
+});
+
+test('searches again in the new city after a change of network', async () => {
+  const { phone, stores, typeAndPause } = await startSession();
+  await typeAndPause('rivoli 12');
+  stores.network.selectNetwork(PARIS);
+  await phone.clock.advance(ADDRESS_DEBOUNCE_MS);
+  expect(phone.geocoder.geocodedQueries).toContain('rivoli 12, Paris');
 });

@@ -1,5 +1,7 @@
 import { createRecordStorage } from '@/lib/storage/record-storage';
 import { SECOND_MS } from '@/lib/time';
+import { CITY_CENTER } from '@/test/support/build-station';
+import { createTestPhone, flushPromises, launchApp } from '@/test/support/test-phone';
 import { appendName, createStorageServices, encodeNames, NAMES } from './storage-setup';
 
 const RETRY_INTERVAL_MS = 30 * SECOND_MS;
@@ -65,4 +67,17 @@ it('retries once per interval, however often the rider has retried', async () =>
   await clock.advance(RETRY_INTERVAL_MS);
 
   expect(setItem).toHaveBeenCalledTimes(1);
+});
+
+it('retries a failed write when the rider leaves the app, after which timers are frozen', async () => {
+  const phone = createTestPhone({ storageFault: 'write' });
+  const { savedAddresses } = await launchApp(phone);
+  savedAddresses.addAddress(CITY_CENTER, null, 'Home');
+  await flushPromises();
+  phone.state.setState({ storageFault: null, isAppActive: false });
+  await flushPromises();
+
+  const nextStores = await launchApp(phone);
+
+  expect(nextStores.savedAddresses.getState().addresses).toMatchObject([{ label: 'Home' }]);
 });
