@@ -7,6 +7,7 @@ import { getLaunchOptions } from '@/dev/driver/chromium';
 import { openApp, type AppOptions } from '@/dev/driver/open-app';
 import { REPOSITORY_ROOT } from '@/dev/servers/expo-cli';
 import { startPreviewServer } from '@/dev/servers/exported-preview';
+import { findControlFaults } from './find-control-faults';
 import type { Scene } from './scene';
 
 const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
@@ -58,6 +59,7 @@ async function captureScene(browser: Browser, url: string, job: Job): Promise<st
     const filePath = path.join(OUTPUT_DIRECTORY, feature, `${name}.${variant}.png`);
     await app.waitForIdle();
     await app.page.screenshot({ path: filePath });
+    app.errors.push(...(await findControlFaults(app.page)));
     console.log(path.relative(REPOSITORY_ROOT, filePath));
   }
 

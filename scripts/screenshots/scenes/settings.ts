@@ -39,5 +39,15 @@ export const scenes: Scene[] = [
       await app.tap(app.t('settings.diagnostics.confirm.action'));
     },
   },
+  {
+    name: 'crash',
+    async run(app) {
+      // Point Sheet throws while it renders a selection without a point.
+      await app.evaluateStores(({ map }) =>
+        map.setState({ selection: JSON.parse('{"kind":"point"}') }),
+      );
+      app.errors.length = 0;
+    },
+  },
   { name: 'not-found', run: (app) => app.openLink('dockbell://missing') },
 ];
