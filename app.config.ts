@@ -76,6 +76,8 @@ const config: ExpoConfig = {
   plugins: [
     // Mods run in reverse order, so this plugin sees what the ones below have added.
     './plugins/with-unused-capabilities-removed',
+    // An app built with Xcode 27 crashes at launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-router', { sitemap: false }],
     ['expo-localization', { supportedLocales: LANGUAGES }],
     [
@@ -115,6 +117,7 @@ const config: ExpoConfig = {
     ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
     './plugins/with-android-shortcuts',
     './plugins/with-app-intents',
+    './plugins/with-background-launch',
     './plugins/with-data-extraction-rules',
     './plugins/with-ios-strings',
     './plugins/with-url-queries',

@@ -10,6 +10,7 @@ import { BUILD_SETTINGS } from './prebuild';
 import { listSwiftFiles } from './swift-checks';
 import { readXcodeTarget } from './xcode-project';
 
+const APP_DELEGATE = 'ios/Dockbell/AppDelegate.swift';
 const APP_INFO = 'ios/Dockbell/Info.plist';
 const APP_ENTITLEMENTS = 'ios/Dockbell/Dockbell.entitlements';
 const WIDGET_ENTITLEMENTS = 'ios/.targets/DockbellWidget/generated.entitlements';
@@ -86,8 +87,23 @@ export const IOS_CHECKS = {
     assert.deepEqual(missingFiles, []);
   },
 
+  'iOS: the app adopts the scene life cycle, which Xcode 27 requires'(project) {
+    assert(
+      readPlist(project, APP_INFO).UIApplicationSceneManifest,
+      'The scene manifest is missing',
+    );
+    assert.match(
+      project.readFile(APP_DELEGATE),
+      /class AppDelegate:.*ExpoReactNativeFactoryProvider/,
+    );
+  },
+
+  'iOS: a launch without a scene starts JavaScript'(project) {
+    assert.match(project.readFile(APP_DELEGATE), /rootViewFactory\.initializeReactHost\(/);
+  },
+
   'iOS: App Shortcuts are updated from launch'(project) {
-    const appDelegate = project.readFile('ios/Dockbell/AppDelegate.swift');
+    const appDelegate = project.readFile(APP_DELEGATE);
     assert(
       appDelegate.includes('DockbellShortcuts.observeSavedAddresses()'),
       'AppDelegate does not call observeSavedAddresses',

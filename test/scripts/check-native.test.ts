@@ -32,6 +32,13 @@ const DEFECTS: Record<CheckName, Defect[]> = {
     [PBXPROJ, /^.*\/\* Intents.swift in Sources \*\/,$/m, ''],
     [PBXPROJ, '_shared/GeneratedConstants.swift,', ''],
   ],
+  'iOS: the app adopts the scene life cycle, which Xcode 27 requires': [
+    [INFO, 'UIApplicationSceneManifest', 'Other'],
+    ['AppDelegate.swift', ', ExpoReactNativeFactoryProvider', ''],
+  ],
+  'iOS: a launch without a scene starts JavaScript': [
+    ['AppDelegate.swift', 'initializeReactHost', 'other'],
+  ],
   'iOS: App Shortcuts are updated from launch': [
     ['AppDelegate.swift', 'DockbellShortcuts.observeSavedAddresses()', ''],
   ],
