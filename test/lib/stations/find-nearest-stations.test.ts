@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getDistanceM } from '@/lib/geo/geo-point';
 import { findAlternativeStation } from '@/lib/stations/find-alternative-station';
 import { findNearestStations } from '@/lib/stations/find-nearest-stations';
