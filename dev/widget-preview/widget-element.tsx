@@ -1,11 +1,13 @@
 import { Children, isValidElement, type CSSProperties, type ReactNode } from 'react';
 import {
   FlexWidget,
+  ListWidget,
   SvgWidget,
   TextWidget,
   type ClickActionProps,
   type FlexWidgetProps,
   type FlexWidgetStyle,
+  type ListWidgetProps,
   type SvgWidgetProps,
   type TextWidgetProps,
 } from 'react-native-android-widget';
@@ -60,6 +62,10 @@ function renderFlex(props: FlexWidgetProps, onClick: ClickHandler): ReactNode {
   );
 }
 
+function renderList({ style, children }: ListWidgetProps, onClick: ClickHandler): ReactNode {
+  return renderFlex({ style: { width: 'match_parent', ...style }, children }, onClick);
+}
+
 /** CSS has no middle ellipsis, so the last word is a separate item that does not shrink. */
 function renderLine({ text, truncate }: TextWidgetProps): ReactNode {
   const tailIndex =
@@ -108,6 +114,7 @@ export function renderWidgetElement(element: ReactNode, onClick: ClickHandler): 
   if (!isValidElement(element)) return null;
   const { type, props } = element;
   if (type === FlexWidget) return renderFlex(props as FlexWidgetProps, onClick);
+  if (type === ListWidget) return renderList(props as ListWidgetProps, onClick);
   if (type === TextWidget) return renderText(props as TextWidgetProps);
   if (type === SvgWidget) return renderSvg(props as SvgWidgetProps);
   return renderWidgetElement((type as (props: unknown) => ReactNode)(props), onClick);

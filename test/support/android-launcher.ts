@@ -10,7 +10,9 @@ export const MEDIUM_WIDGET = { ...SMALL_WIDGET, widgetId: 2, width: 340 };
 
 /** A view as the library describes it to Android. */
 export interface NativeView {
+  type: string;
   props: {
+    height?: number | string;
     text?: string;
     color?: string;
     backgroundColor?: string;

@@ -6,6 +6,7 @@ import {
   sendWidgetEvent,
   SMALL_WIDGET,
   updateWidget,
+  type NativeView,
 } from '../support/android-launcher';
 import { PALETTES } from '@/constants/theme';
 import { updateSettings } from '@/lib/settings/settings';
@@ -19,6 +20,12 @@ import {
 
 const createPhone = (options: TestPhoneOptions = {}) =>
   createTestPhone({ os: 'android', ...options });
+
+const findList = (widget: NativeView) =>
+  listViews(widget).find(({ type }) => type === 'ListWidget')!;
+
+const sumHeights = (views: NativeView[]) =>
+  views.reduce((sum, { props }) => sum + Number(props.height), 0);
 
 test('the medium size lists 5 stations with all three counts', async () => {
   const rows = listStationRows(await updateWidget(createPhone(), MEDIUM_WIDGET));
@@ -46,6 +53,32 @@ test('a row links to its station and reads as one sentence', async () => {
       'València, 284 is 120\u00a0m away: 7 mechanical bikes, 4 e-bikes, 13 free docks',
   });
 });
+
+// Tap areas outside a list can cancel each other's PendingIntent.
+test.each(['granted', 'denied'] as const)(
+  'with location %s, only the refresh control is tapped outside the list',
+  async (foreground) => {
+    const widget = await updateWidget(createPhone({ foreground }));
+    const items = findList(widget).children!;
+
+    const tapAreas = listViews(widget).filter(
+      (view) => view.props.clickAction && !items.includes(view),
+    );
+
+    expect(tapAreas.map(({ props }) => props.clickAction)).toEqual(['REFRESH']);
+  },
+);
+
+test.each([SMALL_WIDGET, MEDIUM_WIDGET])(
+  'the rows of a $width dp widget fit without scrolling',
+  async (dimensions) => {
+    const widget = await updateWidget(createPhone(), dimensions);
+    const list = findList(widget);
+
+    expect(sumHeights(list.children!)).toBeLessThan(Number(list.props.height));
+    expect(sumHeights(widget.children!)).toBeLessThan(dimensions.height);
+  },
+);
 
 test('each color scheme has its own drawing', async () => {
   const [drawing] = await sendWidgetEvent(createPhone(), { widgetAction: 'WIDGET_UPDATE' });

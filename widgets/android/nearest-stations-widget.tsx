@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { FlexWidget, type HexColor } from 'react-native-android-widget';
+import { FlexWidget, ListWidget, type HexColor } from 'react-native-android-widget';
 import { applyOpacity, TINT_OPACITY } from '@/constants/theme';
 import type { WidgetContent, WidgetMessage } from '@/lib/widgets/widget-content';
 import { WIDGET_ROW_COUNTS } from '@/lib/widgets/widget-snapshot';
@@ -9,6 +9,10 @@ import type { WidgetStyle } from './widget-layout';
 import { WidgetText } from './widget-text';
 
 export const REFRESH_CLICK_ACTION = 'REFRESH';
+
+const TOP_PADDING_DP = 8;
+/** Each item's height is rounded to pixels, and a list that overflows would scroll. */
+const ROUNDING_ALLOWANCE_DP = 2;
 
 const MESSAGE_ICONS: Record<WidgetMessage['kind'], WidgetIconName> = {
   noPosition: 'near-me',
@@ -20,29 +24,45 @@ const MESSAGE_ICONS: Record<WidgetMessage['kind'], WidgetIconName> = {
 interface WidgetProps {
   content: WidgetContent;
   widgetStyle: WidgetStyle;
+  height: number;
 }
 
 /**
  * The library calls widget components as plain functions. They cannot use hooks or fragments, or
  * return null.
+ *
+ * Every tap area except the footer is a list item. Outside a list, the library takes the request
+ * code of a PendingIntent from the clock, so areas registered in one millisecond cancel each other.
  */
-export function NearestStationsWidget({ content, widgetStyle }: WidgetProps): ReactElement {
-  const { message, rows, mode } = content;
+export function NearestStationsWidget({ content, widgetStyle, height }: WidgetProps): ReactElement {
+  const { message, mode } = content;
+  const rows = content.rows.slice(0, WIDGET_ROW_COUNTS[widgetStyle.size]);
+  const footerHeight = getFooterHeight(content, widgetStyle);
+  const listHeight = height - TOP_PADDING_DP - footerHeight;
+  const itemHeight = (listHeight - ROUNDING_ALLOWANCE_DP) / (message ? 1 : rows.length);
   return (
     <FlexWidget
       style={{
         width: 'match_parent',
         height: 'match_parent',
-        paddingTop: 8,
+        paddingTop: TOP_PADDING_DP,
         borderRadius: 22,
         backgroundColor: widgetStyle.palette.surface,
       }}
     >
-      {message && <Message message={message} widgetStyle={widgetStyle} />}
-      {rows.slice(0, WIDGET_ROW_COUNTS[widgetStyle.size]).map((row) => (
-        <StationRow key={row.url} row={row} mode={mode} widgetStyle={widgetStyle} />
-      ))}
-      <Footer content={content} widgetStyle={widgetStyle} />
+      <ListWidget style={{ height: listHeight }}>
+        {message && <Message message={message} widgetStyle={widgetStyle} height={itemHeight} />}
+        {rows.map((row) => (
+          <StationRow
+            key={row.url}
+            row={row}
+            mode={mode}
+            widgetStyle={widgetStyle}
+            height={itemHeight}
+          />
+        ))}
+      </ListWidget>
+      <Footer content={content} widgetStyle={widgetStyle} height={footerHeight} />
     </FlexWidget>
   );
 }
@@ -50,9 +70,10 @@ export function NearestStationsWidget({ content, widgetStyle }: WidgetProps): Re
 interface MessageProps {
   message: WidgetMessage;
   widgetStyle: WidgetStyle;
+  height: number;
 }
 
-function Message({ message, widgetStyle }: MessageProps): ReactElement {
+function Message({ message, widgetStyle, height }: MessageProps): ReactElement {
   const { palette, scale, size } = widgetStyle;
   const color = message.kind === 'unreachable' ? palette.caution : palette.brand;
   const isSmall = size === 'small';
@@ -63,8 +84,7 @@ function Message({ message, widgetStyle }: MessageProps): ReactElement {
       accessibilityLabel={message.accessibilityLabel}
       style={{
         width: 'match_parent',
-        height: 0,
-        flex: 1,
+        height,
         flexDirection: isSmall ? 'column' : 'row',
         alignItems: isSmall ? 'flex-start' : 'center',
         flexGap: isSmall ? 5 : 12,
@@ -104,8 +124,13 @@ function Message({ message, widgetStyle }: MessageProps): ReactElement {
   );
 }
 
+/** The small size stacks its notes. */
+function getFooterHeight({ notes }: WidgetContent, { size, scale }: WidgetStyle): number {
+  return notes.length > 1 && size === 'small' ? 30 * scale + 9 : 17 * scale + 14;
+}
+
 /** The whole footer is the refresh control, since the icon alone is too small a target. */
-function Footer({ content, widgetStyle }: WidgetProps): ReactElement {
+function Footer({ content, widgetStyle, height }: WidgetProps): ReactElement {
   const { palette, scale, size } = widgetStyle;
   const { notes, refreshLabel } = content;
   return (
@@ -116,11 +141,11 @@ function Footer({ content, widgetStyle }: WidgetProps): ReactElement {
       )}
       style={{
         width: 'match_parent',
+        height,
         flexDirection: 'row',
         alignItems: 'center',
         paddingHorizontal: HORIZONTAL_PADDING_DP,
-        paddingTop: notes.length > 1 && size === 'small' ? 0 : 5,
-        paddingBottom: 9,
+        paddingBottom: 7,
       }}
     >
       <FlexWidget

@@ -14,6 +14,7 @@ export function renderWidgetTrees(
   const renderTree = (scheme: ColorScheme): ReactElement => (
     <NearestStationsWidget
       content={content}
+      height={dimensions.height}
       widgetStyle={{ ...layout, palette: PALETTES[scheme] }}
     />
   );

@@ -21,7 +21,8 @@ export function StationRow({
   row,
   mode,
   widgetStyle,
-}: RowProps & { mode: WidgetMode }): ReactElement {
+  height,
+}: RowProps & { mode: WidgetMode; height: number }): ReactElement {
   const SmallRow =
     mode === 'docks' && !widgetStyle.isNarrow ? SmallDockRow : SmallRowWithCountsBelow;
   const Row = widgetStyle.size === 'small' ? SmallRow : MediumRow;
@@ -32,8 +33,7 @@ export function StationRow({
       accessibilityLabel={row.accessibilityLabel}
       style={{
         width: 'match_parent',
-        height: 0,
-        flex: 1,
+        height,
         justifyContent: 'center',
         paddingHorizontal: HORIZONTAL_PADDING_DP,
       }}
