@@ -48,8 +48,10 @@ export const locationProvider: LocationProvider = {
       Location.hasServicesEnabledAsync(),
     ]);
     const accuracy = foreground.ios?.accuracy ?? foreground.android?.accuracy;
+    // Android reports a lapsed "Only this time" as denied, although it would prompt again.
+    const canPrompt = foreground.status === 'denied' && foreground.canAskAgain;
     return {
-      foreground: foreground.status,
+      foreground: canPrompt ? 'undetermined' : foreground.status,
       background: background.status,
       isPrecise: !foreground.granted || (accuracy !== 'reduced' && accuracy !== 'coarse'),
       areServicesEnabled,

@@ -55,17 +55,16 @@ export function createPermissionStore({
 
   /**
    * iOS reports a refused "Always" prompt as undetermined after a relaunch, and Android does not
-   * distinguish a first refusal of notifications from no request.
+   * distinguish a first refusal of location or notifications from no request.
    */
   function resolveRefusal(kind: PermissionKind, status: PermissionStatus): PermissionStatus {
     const wasRequested = requestedKinds.getState().value.includes(kind);
     return status === 'undetermined' && wasRequested ? 'denied' : status;
   }
 
-  /** The system offers "Always" again after a reset, and once "Allow Once" has lapsed. */
-  function forgetBackgroundRequest(): void {
-    if (!requestedKinds.getState().value.includes('background')) return;
-    void requestedKinds.update((kinds) => kinds.filter((kind) => kind !== 'background'));
+  function forgetRequest(forgottenKind: PermissionKind): void {
+    if (!requestedKinds.getState().value.includes(forgottenKind)) return;
+    void requestedKinds.update((kinds) => kinds.filter((kind) => kind !== forgottenKind));
   }
 
   async function refresh(): Promise<PermissionState> {
@@ -75,9 +74,13 @@ export function createPermissionStore({
         notifier.getPermission(),
         requestedKinds.load(),
       ]);
-      if (permissions.foreground === 'undetermined') forgetBackgroundRequest();
+      // The system offers "Always" again after a reset, and once "Allow Once" has lapsed.
+      if (permissions.foreground === 'undetermined') forgetRequest('background');
+      // After a definite answer, a later undetermined status is a lapse or a reset, not a refusal.
+      else forgetRequest('foreground');
       store.setState({
         ...permissions,
+        foreground: resolveRefusal('foreground', permissions.foreground),
         background: resolveRefusal('background', permissions.background),
         notifications: resolveRefusal('notifications', notifications),
         isLoaded: true,

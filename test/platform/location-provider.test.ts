@@ -125,6 +125,19 @@ it.each([
   });
 });
 
+it.each([
+  [true, 'undetermined'],
+  [false, 'denied'],
+])('getPermissions reads a denial with canAskAgain %s as %s', async (canAskAgain, foreground) => {
+  nativeLocation.getForegroundPermissionsAsync.mockResolvedValue({
+    status: 'denied' as Location.PermissionStatus,
+    granted: false,
+    canAskAgain,
+    expires: 'never',
+  });
+  expect(await locationProvider.getPermissions()).toMatchObject({ foreground });
+});
+
 it('requestLocationServices resolves when the rider declines the dialog', async () => {
   nativeLocation.enableNetworkProviderAsync.mockRejectedValue(new Error('Settings unsatisfied'));
   await expect(locationProvider.requestLocationServices()).resolves.toBeUndefined();

@@ -41,3 +41,24 @@ test('"Always" can be requested again after the location permission was reset', 
 
   expect(permissions.getState().background).toBe('undetermined');
 });
+
+test('a first refusal of location, which Android reports as undetermined, reads as denied', async () => {
+  const phone = createTestPhone({ os: 'android', foreground: 'undetermined' });
+  const { permissions, services } = await launchApp(phone);
+  jest.spyOn(services.location, 'requestForegroundPermission').mockResolvedValue();
+
+  await permissions.request('foreground');
+
+  expect(permissions.getState().foreground).toBe('denied');
+});
+
+test('location can be requested again after a one-time permission has lapsed', async () => {
+  const phone = createTestPhone({ os: 'android', foreground: 'undetermined' });
+  await (await launchApp(phone)).permissions.request('foreground');
+  await flushPromises();
+  phone.state.setState({ foreground: 'undetermined' });
+
+  const { permissions } = await launchApp(phone);
+
+  expect(permissions.getState().foreground).toBe('undetermined');
+});
