@@ -16,7 +16,11 @@ export interface TextSegment {
 function isAllowedRange({ boundaries }: SearchKey, pattern: Pattern, range: Range): boolean {
   const startsWord = boundaries.includes(range.start);
   const spansWords = boundaries.some((index) => index > range.start && index < range.end);
-  if (!startsWord) return pattern.canStartMidWord && !spansWords;
+  if (!startsWord) {
+    const { wordEndLength } = pattern;
+    if (wordEndLength !== undefined) return boundaries.includes(range.start + wordEndLength);
+    return pattern.canStartMidWord && !spansWords;
+  }
   if (spansWords && !pattern.canSpanWords) return false;
   return !pattern.isWholeWord || boundaries.includes(range.end);
 }

@@ -26,6 +26,8 @@ export interface Pattern {
   canStartMidWord: boolean;
   canSpanWords: boolean;
   isWholeWord: boolean;
+  /** Lets `text` start mid-word where that many of its characters end the word. */
+  wordEndLength?: number;
 }
 
 /** Matches a key that contains, for every term, any one of the term's patterns. */
@@ -77,6 +79,11 @@ function buildCriteria(text: string): Criterion[] {
   const nameWords = words.filter((word) => !isStreetType(word));
   if (nameWords.length < words.length && nameWords.join('').length >= MIN_INFIX_LENGTH) {
     criteria.push(buildWordCriterion(nameWords, partialNumber));
+  }
+  // "nt Antoni" finds "Sant Antoni", but "5 ave" is not a part of "25 Ave".
+  const [firstWord = ''] = typedWords;
+  if (typedWords.length > 1 && !isNumber(firstWord)) {
+    criteria.push([[{ ...buildPhrasePattern(typedWords), wordEndLength: firstWord.length }]]);
   }
   return criteria;
 }

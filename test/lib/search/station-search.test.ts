@@ -198,3 +198,12 @@ describe('arbitrary input', () => {
     );
   });
 });
+
+test('every substring with two letters or digits finds its name', () => {
+  const name = 'Ronda de Sant Antoni, 102';
+  const queries = [...name]
+    .flatMap((_, start) => [...name].map((_, end) => name.slice(start, end + 1)))
+    .filter((query) => /\w.*\w/.test(query));
+
+  expect(queries.filter((query) => searchNames([name], query).length === 0)).toEqual([]);
+});
