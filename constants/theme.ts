@@ -26,6 +26,9 @@ export const TINT_OPACITY = 0.11;
 /** Text follows the system font scale up to this factor. */
 export const MAX_FONT_SCALE = 2;
 
+/** Equal digit widths keep a changing count from shifting its neighbors. */
+export const TABULAR_FIGURES = { fontVariant: ['tabular-nums' as const] };
+
 /** Elements that float over the map are the only ones with a shadow. */
 export const FLOATING_SHADOW = { boxShadow: '0 2px 10px rgba(8, 20, 15, 0.16)' } as const;
 export const MARKER_SHADOW = { boxShadow: '0 1px 3px rgba(8, 20, 15, 0.3)' } as const;

@@ -5,7 +5,7 @@ import { useLocalizer } from './use-localizer';
 import { useMapMode } from './use-map-mode';
 import { useStationState } from './use-stations';
 
-/** When the station has none of what the map mode asks for, returns the nearest one that does. */
+/** When the station's count for the map mode is zero, returns the nearest one with a count. */
 export function useAlternativeStation(stationId: string): RankedStation | null {
   const mode = useMapMode();
   return useStationState(({ stations, stationsById }) => {

@@ -1,7 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { getForegroundAccess, type ForegroundAccess } from '@/lib/position/foreground-access';
-import type { LocationHint } from '@/lib/position/location-hints';
 import type { PositionStore } from '@/lib/position/position-store';
 import { isOutsideServiceArea } from '@/lib/position/service-area';
 import { useAppStores } from './use-app-stores';
@@ -16,14 +15,6 @@ export function useRiderState<T>(selector: (position: PositionStore) => T): T {
 
 export function useForegroundAccess(): ForegroundAccess {
   return useStore(useAppStores().permissions, getForegroundAccess);
-}
-
-/** False until storage has been read, so that a dismissed hint never flashes. */
-export function useCanShowHint(hint: LocationHint): boolean {
-  return useStore(
-    useAppStores().position.dismissedHints,
-    ({ value, isLoaded, failure }) => (isLoaded || failure !== null) && !value.includes(hint),
-  );
 }
 
 export function useIsOutsideServiceArea(): boolean {

@@ -10,7 +10,7 @@ const PAGE_SIZE = 30;
 interface StationPages {
   stations: Station[];
   loadNextPage: () => void;
-  /** Fixes the membership and order of the rows, for as long as a finger is on them. */
+  /** Keeps the membership and order of the rows constant during a touch. */
   freezeOrder: () => void;
   unfreezeOrder: () => void;
 }

@@ -1,6 +1,6 @@
 import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
+import { SAVE_ADDRESS_ROUTE } from '@/components/search/save-address-route';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Card } from '@/components/ui/card';
@@ -9,19 +9,19 @@ import { Notice } from '@/components/ui/notice';
 import { Sheet, SheetHeader } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useAppStores } from '@/hooks/use-app-stores';
+import { useCityName } from '@/hooks/use-city-name';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { useSavedAddresses } from '@/hooks/use-saved-addresses';
 import type { FailedLink } from '@/lib/actions/action-controller';
 import { buildAddressLink, type AddressActionKind } from '@/lib/actions/action-links';
 import { describeFailure } from '@/lib/actions/describe-failure';
 import { needsSystemSettings } from '@/lib/arrival/watch-blocker';
-import { getCityName } from '@/lib/networks/city-name';
 import { VOICE_ACTION_APPEARANCE } from './voice-action-appearance';
 
 export function ActionFailureSheet({ failure }: { failure: FailedLink }): ReactNode {
-  const { actions, network } = useAppStores();
-  const { t, language } = useLocalizer();
-  const city = useStore(network, (state) => getCityName(state.network, language));
+  const { actions } = useAppStores();
+  const { t } = useLocalizer();
+  const city = useCityName();
   const { title, message } = describeFailure(failure, city, t);
 
   return (
@@ -92,7 +92,7 @@ function AddressChoices({ action }: { action: AddressActionKind }): ReactNode {
   const { icon, color } = VOICE_ACTION_APPEARANCE[action];
 
   if (addresses.length === 0) {
-    return <RouteButton label={t('actions.saveAddress')} route="/search?intent=save-address" />;
+    return <RouteButton label={t('actions.saveAddress')} route={SAVE_ADDRESS_ROUTE} />;
   }
   return (
     <Card>

@@ -2,8 +2,8 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { StationCardSkeleton } from '@/components/stations/station-card-skeleton';
 import { StationRow } from '@/components/stations/station-row';
-import { StationRowSkeleton } from '@/components/stations/station-row-skeleton';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Card } from '@/components/ui/card';
@@ -152,11 +152,7 @@ function AnswerSkeleton(): ReactNode {
   return (
     <Skeleton>
       <View className="gap-3 pt-2">
-        <Card>
-          <StationRowSkeleton />
-          <StationRowSkeleton />
-          <StationRowSkeleton />
-        </Card>
+        <StationCardSkeleton rowCount={3} />
         <SkeletonShape className="h-[200px]" />
       </View>
     </Skeleton>

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { SAVE_ADDRESS_ROUTE } from '@/components/search/save-address-route';
 import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
@@ -48,7 +49,7 @@ export function VoiceSection(): ReactNode {
             message={t('actions.settings.noAddresses')}
             action={{
               label: t('actions.saveAddress'),
-              onPress: () => router.push('/search?intent=save-address'),
+              onPress: () => router.push(SAVE_ADDRESS_ROUTE),
             }}
           />
         )}

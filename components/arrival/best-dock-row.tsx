@@ -3,10 +3,10 @@ import { StationRow } from '@/components/stations/station-row';
 import { IconRow } from '@/components/ui/icon-row';
 import { useAppStores } from '@/hooks/use-app-stores';
 import { useLocalizer } from '@/hooks/use-localizer';
+import { useOffsetDescriber } from '@/hooks/use-offset-describer';
 import { useStationState } from '@/hooks/use-stations';
 import type { ArrivalWatch } from '@/lib/arrival/arrival-watch';
 import { suggestDock } from '@/lib/arrival/dock-suggestion';
-import { useOffsetDescriber } from './use-offset-describer';
 
 /** The station that the alert would name now, or the reason why there is none. */
 export function BestDockRow({ watch }: { watch: ArrivalWatch }): ReactNode {

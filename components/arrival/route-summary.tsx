@@ -8,16 +8,16 @@ import { Text } from '@/components/ui/text';
 import { TintedView } from '@/components/ui/tinted-view';
 import { Touchable } from '@/components/ui/touchable';
 import { getCountColor } from '@/constants/count-appearance';
-import type { ColorName } from '@/constants/theme';
+import { TABULAR_FIGURES, type ColorName } from '@/constants/theme';
 import { useAppStores } from '@/hooks/use-app-stores';
 import { useDataAgeText } from '@/hooks/use-data-age-text';
 import { useFavoriteStation } from '@/hooks/use-favorite-station';
 import { useIsCompactLayout } from '@/hooks/use-is-compact-layout';
 import { useLocalizer } from '@/hooks/use-localizer';
+import { useOffsetDescriber } from '@/hooks/use-offset-describer';
 import { useStationState, type StationSummary } from '@/hooks/use-stations';
 import type { ArrivalWatch } from '@/lib/arrival/arrival-watch';
 import { getDistanceM } from '@/lib/geo/geo-point';
-import { useOffsetDescriber } from './use-offset-describer';
 
 interface RouteSummaryProps {
   watch: ArrivalWatch;
@@ -90,7 +90,7 @@ function DockCount({ count, color }: { count: number; color: ColorName }): React
 
   return (
     <TintedView color={color} className="max-w-[36%] items-center rounded-control px-3 py-2">
-      <Text variant="title" color={color} style={{ fontVariant: ['tabular-nums'] }}>
+      <Text variant="title" color={color} style={TABULAR_FIGURES}>
         {count}
       </Text>
       <Text variant="label" color={color} className="text-center">

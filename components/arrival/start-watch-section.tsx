@@ -12,7 +12,7 @@ import type { GeoPoint } from '@/lib/geo/geo-point';
 import { findNearestStations } from '@/lib/stations/find-nearest-stations';
 import { WatchBlockerNotice } from './watch-blocker-notice';
 
-/** The Start button of Point Sheet, below whatever the rider should know first. */
+/** The Start button of Point Sheet, below its warnings. */
 export function StartWatchSection({ destination }: { destination: Destination }): ReactNode {
   const { t } = useLocalizer();
   const { blocker, isStarting, startWatch } = useWatchStarter();

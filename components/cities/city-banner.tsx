@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { useIsLocationIntroVisible } from '@/components/position/location-intro-panel';
 import { Banner } from '@/components/ui/banner';
 import { useAppStores } from '@/hooks/use-app-stores';
 import { useLocalizer } from '@/hooks/use-localizer';
+import { useIsLocationIntroVisible } from '@/hooks/use-location-hints';
 import { useForegroundAccess } from '@/hooks/use-rider-state';
 import { getCityName } from '@/lib/networks/city-name';
 import { useCitySwitch } from './use-city-switch';

@@ -2,19 +2,14 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { StationRowSkeleton } from '@/components/stations/station-row-skeleton';
-import { Card } from '@/components/ui/card';
+import { SAVE_ADDRESS_ROUTE } from '@/components/search/save-address-route';
+import { StationCardSkeleton } from '@/components/stations/station-card-skeleton';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ScreenScrollView } from '@/components/ui/screen';
 import { Skeleton } from '@/components/ui/skeleton';
 import { useAppStores } from '@/hooks/use-app-stores';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { navigateToMap } from '@/hooks/use-map-navigation';
-
-/** Opens Search, which continues to the label sheet once an address is chosen. */
-export function navigateToAddressSearch(): void {
-  router.push({ pathname: '/search', params: { intent: 'save-address' } });
-}
 
 export function EmptyStationsTab(): ReactNode {
   const { t } = useLocalizer();
@@ -43,14 +38,14 @@ export function EmptyAddressesTab(): ReactNode {
         action={{
           label: t('favorites.address.add'),
           icon: 'add',
-          onPress: navigateToAddressSearch,
+          onPress: () => router.push(SAVE_ADDRESS_ROUTE),
         }}
       />
     </ScreenScrollView>
   );
 }
 
-/** Stands in for a list that has not been read, which must never look like an empty one. */
+/** The placeholder of a list that has not been read, which must never look like an empty one. */
 export function UnloadedTab(): ReactNode {
   const { records } = useAppStores();
   const { t } = useLocalizer();
@@ -73,11 +68,7 @@ export function UnloadedTab(): ReactNode {
   return (
     <View className="px-4 pt-1">
       <Skeleton>
-        <Card>
-          <StationRowSkeleton />
-          <StationRowSkeleton />
-          <StationRowSkeleton />
-        </Card>
+        <StationCardSkeleton rowCount={3} />
       </Skeleton>
     </View>
   );

@@ -38,7 +38,7 @@ export function LabelSheet({
     return error;
   }
 
-  // A swipe has already moved the sheet off screen, so the question replaces it.
+  // A swipe has already moved the sheet off screen, so the confirmation replaces it.
   if (isConfirmingDiscard) {
     return (
       <ConfirmationSheet

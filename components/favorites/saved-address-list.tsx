@@ -1,13 +1,14 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { WatchBlockerNotice } from '@/components/arrival/watch-blocker-notice';
+import { SAVE_ADDRESS_ROUTE } from '@/components/search/save-address-route';
 import { Button } from '@/components/ui/button';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { useMonitoredAddressId } from '@/hooks/use-monitored-address';
 import { useWatchBlocker } from '@/hooks/use-watch';
 import type { SavedAddress } from '@/lib/favorites/saved-address-store';
 import { CountsBanner } from './counts-banner';
-import { navigateToAddressSearch } from './favorites-placeholders';
 import { LiveList } from './live-list';
 import { SavedAddressCard } from './saved-address-card';
 
@@ -37,7 +38,7 @@ export function SavedAddressList({ addresses }: { addresses: readonly SavedAddre
           variant="secondary"
           icon="add"
           label={t('favorites.address.add')}
-          onPress={navigateToAddressSearch}
+          onPress={() => router.push(SAVE_ADDRESS_ROUTE)}
         />
       }
     />

@@ -1,30 +1,23 @@
 import type { ReactNode } from 'react';
-import { StationRowSkeleton } from '@/components/stations/station-row-skeleton';
-import { Card } from '@/components/ui/card';
+import { StationCardSkeleton } from '@/components/stations/station-card-skeleton';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Skeleton } from '@/components/ui/skeleton';
-import { useAppStores } from '@/hooks/use-app-stores';
 import { useLocalizer } from '@/hooks/use-localizer';
+import { useRefreshAction } from '@/hooks/use-refresh-action';
 import { useStationLoadState } from '@/hooks/use-station-load-state';
-import { useStationState } from '@/hooks/use-stations';
 
 const SKELETON_ROW_COUNT = 8;
 
-/** What List shows in place of rows: loading, no data, or no station passing the filters. */
+/** What List shows instead of rows: loading, no data, or no station passing the filters. */
 export function ListPlaceholder({ onClearFilters }: { onClearFilters: () => void }): ReactNode {
-  const { stations } = useAppStores();
   const { t } = useLocalizer();
   const loadState = useStationLoadState();
-  const isRefreshing = useStationState((state) => state.isRefreshing);
+  const refreshAction = useRefreshAction();
 
   if (loadState === 'loading') {
     return (
       <Skeleton>
-        <Card>
-          {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
-            <StationRowSkeleton key={index} />
-          ))}
-        </Card>
+        <StationCardSkeleton rowCount={SKELETON_ROW_COUNT} />
       </Skeleton>
     );
   }
@@ -45,12 +38,7 @@ export function ListPlaceholder({ onClearFilters }: { onClearFilters: () => void
       color="caution"
       title={t(`stations.noData.${loadState}.title`)}
       message={t(`stations.noData.${loadState}.message`)}
-      action={{
-        label: t('common.retry'),
-        icon: 'refresh',
-        onPress: stations.refresh,
-        isBusy: isRefreshing,
-      }}
+      action={{ ...refreshAction, icon: 'refresh' }}
     />
   );
 }

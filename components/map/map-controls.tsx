@@ -29,7 +29,7 @@ const RECENTER_APPEARANCES: Record<
 /** In a shorter window the buttons form a row, which leaves the height to the banners. */
 const MIN_COLUMN_WINDOW_HEIGHT = 700;
 
-/** The round map buttons. The compass comes and goes before `children`, so none of them moves. */
+/** The round map buttons. The optional compass precedes `children`, so toggling it moves none. */
 export function MapControls({ children }: { children?: ReactNode }): ReactNode {
   const isMapRotated = useStore(useAppStores().camera, ({ camera }) =>
     isRotated(camera.headingDeg),

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { WatchPanel } from '@/components/arrival/watch-panel';
-import {
-  LocationIntroPanel,
-  useIsLocationIntroVisible,
-} from '@/components/position/location-intro-panel';
+import { LocationIntroPanel } from '@/components/position/location-intro-panel';
+import { useIsLocationIntroVisible } from '@/hooks/use-location-hints';
 import { useActiveWatch } from '@/hooks/use-watch';
 import { NearestStationPanel } from './nearest-station-panel';
 

@@ -2,19 +2,17 @@ import { createContext, use, type ComponentType, type RefAttributes } from 'reac
 import type MapView from 'react-native-maps';
 import type {
   MapCircleProps,
-  MapMarker,
   MapMarkerProps,
   MapPolylineProps,
   MapViewProps,
 } from 'react-native-maps';
 
 export type MapViewHandle = Pick<MapView, 'animateCamera' | 'getCamera' | 'setCamera'>;
-export type MarkerHandle = Pick<MapMarker, 'redraw'>;
 
 /** The part of react-native-maps that the app uses. Each entry point hands in one implementation. */
 export interface MapPrimitives {
   MapView: ComponentType<MapViewProps & RefAttributes<MapViewHandle>>;
-  Marker: ComponentType<MapMarkerProps & RefAttributes<MarkerHandle>>;
+  Marker: ComponentType<MapMarkerProps>;
   Polyline: ComponentType<MapPolylineProps>;
   Circle: ComponentType<MapCircleProps>;
 }

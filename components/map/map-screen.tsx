@@ -23,7 +23,7 @@ import { StatusBarScrim } from './status-bar-scrim';
 
 const TOP_MARGIN = 8;
 const PANEL_MARGIN = 12;
-/** With less map than this between the top bar and a sheet, the top bar gives way. */
+/** With less map than this between the top bar and a sheet, the top bar is hidden. */
 const MIN_VISIBLE_MAP_HEIGHT = 120;
 
 export function MapScreen(): ReactNode {

@@ -4,7 +4,7 @@ import { ScrollView } from 'react-native';
 import { EmptyState } from '@/components/ui/empty-state';
 import { useLocalizer } from '@/hooks/use-localizer';
 
-/** Takes the place of the map in an Android build without a Google Maps key. */
+/** Replaces the map in an Android build without a Google Maps key. */
 export function MapUnavailable({
   topInset,
   bottomInset,

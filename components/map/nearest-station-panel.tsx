@@ -13,21 +13,21 @@ import { useDistanceOrigin } from '@/hooks/use-distance-origin';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { useMapMode } from '@/hooks/use-map-mode';
 import { useOriginDistance } from '@/hooks/use-origin-distance';
+import { useRefreshAction } from '@/hooks/use-refresh-action';
 import { useStationLoadState } from '@/hooks/use-station-load-state';
 import { useStationState } from '@/hooks/use-stations';
 import { estimateTravelMinutes } from '@/lib/geo/estimate-travel-minutes';
 import { findNearestStations } from '@/lib/stations/find-nearest-stations';
 import type { MapMode, Station } from '@/lib/stations/station';
 
-/** Answers without a tap: the nearest station that has what the mode asks for. */
+/** Shows the nearest station whose count for the map mode is above zero. */
 export function NearestStationPanel(): ReactNode {
-  const { stations } = useAppStores();
   const { t } = useLocalizer();
   const mode = useMapMode();
   const origin = useDistanceOrigin().point;
   const loadState = useStationLoadState();
   const dataAgeText = useDataAgeText();
-  const isRefreshing = useStationState((state) => state.isRefreshing);
+  const refreshAction = useRefreshAction();
   const nearest = useStationState(
     (state) =>
       findNearestStations(state.stations, origin, { limit: 1, countKind: mode, minCount: 1 })[0]
@@ -38,18 +38,13 @@ export function NearestStationPanel(): ReactNode {
     return <NoDataBanner reason={loadState} isFloating />;
   }
   if (loadState === 'ready' && !nearest) {
-    const retryAction = {
-      label: t('common.retry'),
-      onPress: stations.refresh,
-      isBusy: isRefreshing,
-    };
     const title = t(`stations.noneAvailable.${mode}`);
     return (
       <Banner
         {...COUNT_APPEARANCE[mode]}
         title={title}
         message={dataAgeText}
-        action={retryAction}
+        action={refreshAction}
       />
     );
   }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { MARKER_SHADOW, type ColorName } from '@/constants/theme';
+import { MARKER_SHADOW, TABULAR_FIGURES, type ColorName } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import type { MarkerAppearance, MarkerStyle } from '@/lib/map/marker-appearance';
 
@@ -100,7 +100,7 @@ export function MarkerCount({ count, color, fontSize }: MarkerCountProps): React
       numberOfLines={1}
       color={color}
       className="font-bold"
-      style={{ fontSize, lineHeight: fontSize + 4, fontVariant: ['tabular-nums'] }}
+      style={{ fontSize, lineHeight: fontSize + 4, ...TABULAR_FIGURES }}
     >
       {count}
     </Text>

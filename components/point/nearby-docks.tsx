@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/text';
 import { TintedView } from '@/components/ui/tinted-view';
 import { Touchable } from '@/components/ui/touchable';
 import { COUNT_APPEARANCE, getCountColor } from '@/constants/count-appearance';
+import { TABULAR_FIGURES } from '@/constants/theme';
 import { useAppStores } from '@/hooks/use-app-stores';
 import { useDataAgeText } from '@/hooks/use-data-age-text';
 import { useFavoriteStation } from '@/hooks/use-favorite-station';
@@ -94,7 +95,7 @@ function NearbyDockRow({
         className="flex-row items-center gap-0.5 rounded-tile py-1.5 pl-2 pr-2.5"
       >
         <Icon name={COUNT_APPEARANCE.docks.icon} size={17} color={color} />
-        <Text variant="row" color={color} style={{ fontVariant: ['tabular-nums'] }}>
+        <Text variant="row" color={color} style={TABULAR_FIGURES}>
           {station.docks}
         </Text>
       </TintedView>

@@ -3,16 +3,13 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { Banner } from '@/components/ui/banner';
 import { useAppStores } from '@/hooks/use-app-stores';
+import { useCityName } from '@/hooks/use-city-name';
 import { useLocalizer } from '@/hooks/use-localizer';
-import {
-  useCanShowHint,
-  useIsOutsideServiceArea,
-  useForegroundAccess,
-} from '@/hooks/use-rider-state';
-import { getCityName } from '@/lib/networks/city-name';
+import { useCanShowHint } from '@/hooks/use-location-hints';
+import { useIsOutsideServiceArea, useForegroundAccess } from '@/hooks/use-rider-state';
 import { useLocationRequest } from './use-location-request';
 
-/** The most important condition of the rider's location. Renders nothing when all is well. */
+/** Shows the location problem with the highest priority. Renders nothing without one. */
 export function LocationBanner(): ReactNode {
   const { position, permissions, services } = useAppStores();
   const { t } = useLocalizer();
@@ -86,8 +83,8 @@ function ServicesOffBanner(): ReactNode {
 
 function OutsideServiceAreaBanner(): ReactNode {
   const { network, camera } = useAppStores();
-  const { t, language } = useLocalizer();
-  const city = useStore(network, (state) => getCityName(state.network, language));
+  const { t } = useLocalizer();
+  const city = useCityName();
   const hasCityOffer = useStore(network, (state) => state.offeredNetwork !== null);
   const isFollowing = useStore(camera, (state) => state.mode !== 'free');
   if (hasCityOffer) return null;

@@ -7,12 +7,6 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { useAppStores } from '@/hooks/use-app-stores';
 import { useLocalizer } from '@/hooks/use-localizer';
-import { useCanShowHint, useForegroundAccess } from '@/hooks/use-rider-state';
-
-export function useIsLocationIntroVisible(): boolean {
-  const canShowIntro = useCanShowHint('intro');
-  return useForegroundAccess() === 'undetermined' && canShowIntro;
-}
 
 /** Explains the location permission before the system's first prompt. */
 export function LocationIntroPanel(): ReactNode {

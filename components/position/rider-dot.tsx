@@ -7,7 +7,7 @@ export const DOT_SIZE = 24;
 
 export function RiderDot({ isStale }: { isStale: boolean }): ReactNode {
   const palette = usePalette();
-  // A hairline border stands in for a shadow, which Android omits from marker bitmaps.
+  // A hairline border replaces the shadow, which Android omits from marker bitmaps.
   return (
     <View
       className="items-center justify-center rounded-full border bg-positionRing"

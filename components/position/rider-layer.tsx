@@ -4,13 +4,13 @@ import { useMapPrimitives } from '@/components/map/map-primitives';
 import { MARKER_LAYERS } from '@/components/map/marker-layers';
 import { applyOpacity } from '@/constants/theme';
 import { useAppStores } from '@/hooks/use-app-stores';
+import { useGlidingPoint } from '@/hooks/use-gliding-point';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { usePalette } from '@/hooks/use-palette';
 import { convertToLatLng } from '@/lib/geo/geo-point';
 import { MAX_CLUSTER_ZOOM } from '@/lib/map/marker-index';
 import type { Position } from '@/lib/position/location-provider';
 import { AppleRiderMarker, GoogleRiderMarker } from './rider-marker';
-import { useGlidingPoint } from './use-gliding-point';
 
 /** The map children that show the rider: accuracy circle, heading cone and dot. */
 export const RiderLayer = memo(function RiderLayer(): ReactNode {

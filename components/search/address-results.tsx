@@ -7,11 +7,11 @@ import { IconRow } from '@/components/ui/icon-row';
 import { Section } from '@/components/ui/section';
 import { Skeleton, SkeletonShape } from '@/components/ui/skeleton';
 import { useAppStores } from '@/hooks/use-app-stores';
+import { useCityName } from '@/hooks/use-city-name';
 import { useDistanceOrigin } from '@/hooks/use-distance-origin';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { formatCoordinates, getDistanceM } from '@/lib/geo/geo-point';
 import type { AddressMatch } from '@/lib/geocoding/address-lookup';
-import { getCityName } from '@/lib/networks/city-name';
 import type { SearchSession } from '@/lib/search/search-session';
 
 interface AddressResultsProps {
@@ -57,9 +57,9 @@ interface AddressRowsProps extends Pick<AddressResultsProps, 'onSelect'> {
 }
 
 function AddressRows({ matches, onSelect }: AddressRowsProps): ReactNode {
-  const { t, language } = useLocalizer();
+  const { t } = useLocalizer();
   const origin = useDistanceOrigin();
-  const city = useStore(useAppStores().network, ({ network }) => getCityName(network, language));
+  const city = useCityName();
 
   if (matches.length === 0) {
     return (

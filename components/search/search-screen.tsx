@@ -7,17 +7,18 @@ import { useSearchSelection } from '@/hooks/use-search-selection';
 import { useSearchSession } from '@/hooks/use-search-session';
 import { AddressResults } from './address-results';
 import { RecentList } from './recent-list';
+import { SAVE_ADDRESS_INTENT } from './save-address-route';
 import { SearchBar } from './search-bar';
 import { SearchIntroduction } from './search-introduction';
 import { SearchResults } from './search-results';
 
 /**
  * With `?intent=save-address` it lists addresses only and continues to the label sheet. Only the
- * bar and the results subscribe to the query, so typing leaves the rest of the tree alone.
+ * bar and the results subscribe to the query, so typing re-renders nothing else.
  */
 export function SearchScreen(): ReactNode {
   const { t } = useLocalizer();
-  const isSavingAddress = useLocalSearchParams().intent === 'save-address';
+  const isSavingAddress = useLocalSearchParams().intent === SAVE_ADDRESS_INTENT;
   const session = useSearchSession();
   const { actions, addressToSave, clearAddressToSave } = useSearchSelection(isSavingAddress);
 

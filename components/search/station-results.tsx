@@ -8,10 +8,10 @@ import { Card } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
-import { useAppStores } from '@/hooks/use-app-stores';
 import { useDataAgeText } from '@/hooks/use-data-age-text';
 import { useDistanceOrigin } from '@/hooks/use-distance-origin';
 import { useLocalizer } from '@/hooks/use-localizer';
+import { useRefreshAction } from '@/hooks/use-refresh-action';
 import { useStationLoadState } from '@/hooks/use-station-load-state';
 import { useStationSearch } from '@/hooks/use-station-search';
 import { useStationState } from '@/hooks/use-stations';
@@ -87,10 +87,9 @@ function highlightMatch(name: string, query: string): ReactNode {
 }
 
 function NoStationResults(): ReactNode {
-  const { stations } = useAppStores();
   const { t } = useLocalizer();
   const loadState = useStationLoadState();
-  const isRefreshing = useStationState((state) => state.isRefreshing);
+  const refreshAction = useRefreshAction();
 
   if (loadState === 'ready') {
     return (
@@ -111,12 +110,7 @@ function NoStationResults(): ReactNode {
         color="caution"
         title={t('search.stations.unavailable.title')}
         message={t('search.stations.unavailable.message')}
-        action={{
-          label: t('common.retry'),
-          spokenLabel: t('search.stations.unavailable.retry'),
-          onPress: stations.refresh,
-          isBusy: isRefreshing,
-        }}
+        action={{ ...refreshAction, spokenLabel: t('search.stations.unavailable.retry') }}
       />
     );
   }

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 import { StorageBanner } from '@/components/app/storage-banner';
 import { NavigationAppRow } from '@/components/directions/navigation-app-row';
 import { Card } from '@/components/ui/card';
@@ -8,9 +7,9 @@ import { IconRow } from '@/components/ui/icon-row';
 import { Screen, ScreenScrollView, TabHeader } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { useAppStores } from '@/hooks/use-app-stores';
+import { useCityName } from '@/hooks/use-city-name';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { useSetting } from '@/hooks/use-setting';
-import { getCityName } from '@/lib/networks/city-name';
 import { ALERT_RADIUS_RANGE_M, MIN_DOCKS_RANGE } from '@/lib/settings/settings';
 import { LanguageRow } from './language-row';
 import { LocationPermissionRow, NotificationPermissionRow } from './permission-rows';
@@ -20,9 +19,9 @@ import { WidgetModeRow } from './widget-mode-row';
 const ALERT_RADIUS_STEP_M = 50;
 
 export function SettingsScreen(): ReactNode {
-  const stores = useAppStores();
-  const { t, language, formatDistance } = useLocalizer();
-  const network = useStore(stores.network, (state) => state.network);
+  const { appVersion } = useAppStores().services.deviceInfo;
+  const { t, formatDistance } = useLocalizer();
+  const city = useCityName();
   const [alertRadiusM, setAlertRadiusM] = useSetting('alertRadiusM');
   const [minDocks, setMinDocks] = useSetting('minDocks');
 
@@ -66,7 +65,7 @@ export function SettingsScreen(): ReactNode {
               icon="location-city"
               iconColor="brand"
               title={t('cities.title')}
-              value={getCityName(network, language)}
+              value={city}
               hasChevron
               onPress={() => router.navigate('/cities')}
             />
@@ -92,9 +91,7 @@ export function SettingsScreen(): ReactNode {
             <IconRow
               icon="info"
               iconColor="stale"
-              title={t('settings.about.version', {
-                version: stores.services.deviceInfo.appVersion,
-              })}
+              title={t('settings.about.version', { version: appVersion })}
               subtitle={t('settings.about.tagline')}
               hasChevron
               onPress={() => router.navigate('/about')}

@@ -2,6 +2,7 @@ import Slider from '@react-native-community/slider';
 import type { ReactNode } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { Text } from '@/components/ui/text';
+import { TABULAR_FIGURES } from '@/constants/theme';
 import { useAppStores } from '@/hooks/use-app-stores';
 import { usePalette } from '@/hooks/use-palette';
 
@@ -56,7 +57,7 @@ export function SliderRow({
         <Text variant="row" className="shrink">
           {title}
         </Text>
-        <Text variant="row" color="brand" style={{ fontVariant: ['tabular-nums'] }}>
+        <Text variant="row" color="brand" style={TABULAR_FIGURES}>
           {valueText}
         </Text>
       </View>

@@ -4,6 +4,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { TintedView } from '@/components/ui/tinted-view';
 import { COUNT_APPEARANCE, getCountColor } from '@/constants/count-appearance';
+import { TABULAR_FIGURES } from '@/constants/theme';
 import { useAvailableCountKinds, useStationState } from '@/hooks/use-stations';
 import { getCount, type CountKind, type StationCounts } from '@/lib/stations/station';
 
@@ -37,7 +38,7 @@ function CountTile({ kind, count, isStale }: CountTileProps): ReactNode {
       <Text
         color={color}
         className={count === 0 ? 'font-normal' : 'font-bold'}
-        style={{ fontVariant: ['tabular-nums'] }}
+        style={TABULAR_FIGURES}
       >
         {count}
       </Text>

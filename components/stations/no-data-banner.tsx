@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/banner';
-import { useAppStores } from '@/hooks/use-app-stores';
 import { useLocalizer } from '@/hooks/use-localizer';
-import { useStationState } from '@/hooks/use-stations';
+import { useRefreshAction } from '@/hooks/use-refresh-action';
 
 interface NoDataBannerProps {
   reason: 'offline' | 'unreachable';
@@ -11,9 +10,8 @@ interface NoDataBannerProps {
 
 /** Says why there are no stations to show, not even cached ones. */
 export function NoDataBanner({ reason, isFloating }: NoDataBannerProps): ReactNode {
-  const { stations } = useAppStores();
   const { t } = useLocalizer();
-  const isRefreshing = useStationState((state) => state.isRefreshing);
+  const refreshAction = useRefreshAction();
 
   return (
     <Banner
@@ -21,7 +19,7 @@ export function NoDataBanner({ reason, isFloating }: NoDataBannerProps): ReactNo
       color="caution"
       title={t(`stations.noData.${reason}.title`)}
       message={t(`stations.noData.${reason}.message`)}
-      action={{ label: t('common.retry'), onPress: stations.refresh, isBusy: isRefreshing }}
+      action={refreshAction}
       isFloating={isFloating}
     />
   );

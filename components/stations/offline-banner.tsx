@@ -4,19 +4,21 @@ import { Banner } from '@/components/ui/banner';
 import { useAppStores } from '@/hooks/use-app-stores';
 import { useDataAgeText } from '@/hooks/use-data-age-text';
 import { useLocalizer } from '@/hooks/use-localizer';
+import { useRefreshAction } from '@/hooks/use-refresh-action';
 import { useStationState } from '@/hooks/use-stations';
 
 /** Says that the counts on screen are not live, and why. Renders nothing while they are. */
 export function OfflineBanner({ isFloating = true }: { isFloating?: boolean }): ReactNode {
-  const { device, stations } = useAppStores();
+  const { device } = useAppStores();
   const { t } = useLocalizer();
   const isConnected = useStore(device, (state) => state.isConnected);
-  const [hasRefreshFailed, isRefreshing, isStale] = useStationState((state) => [
+  const [hasRefreshFailed, isStale] = useStationState((state) => [
     state.hasRefreshFailed,
-    state.isRefreshing,
+
     state.isStale,
   ]);
   const dataAgeText = useDataAgeText();
+  const refreshAction = useRefreshAction();
 
   if (!dataAgeText || (isConnected && !hasRefreshFailed && !isStale)) return null;
 
@@ -27,7 +29,7 @@ export function OfflineBanner({ isFloating = true }: { isFloating?: boolean }): 
       color="caution"
       title={isConnected ? onlineTitle : t('stations.offline')}
       message={dataAgeText}
-      action={{ label: t('common.retry'), onPress: stations.refresh, isBusy: isRefreshing }}
+      action={refreshAction}
       isFloating={isFloating}
     />
   );

@@ -6,13 +6,9 @@ import { ButtonRow } from '@/components/ui/button-row';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { useMapMode } from '@/hooks/use-map-mode';
 import { useWatchStarter } from '@/hooks/use-watch-starter';
-import type { GeoPoint } from '@/lib/geo/geo-point';
+import type { Destination } from '@/lib/directions/directions-links';
 
-export function StationActions({
-  destination,
-}: {
-  destination: GeoPoint & { label: string };
-}): ReactNode {
+export function StationActions({ destination }: { destination: Destination }): ReactNode {
   const { t } = useLocalizer();
   const mode = useMapMode();
   const { blocker, isStarting, startWatch } = useWatchStarter();

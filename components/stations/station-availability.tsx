@@ -4,7 +4,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { TintedView } from '@/components/ui/tinted-view';
 import { COUNT_APPEARANCE, getCountColor } from '@/constants/count-appearance';
-import { applyOpacity } from '@/constants/theme';
+import { applyOpacity, TABULAR_FIGURES } from '@/constants/theme';
 import { useDataAgeText } from '@/hooks/use-data-age-text';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { usePalette } from '@/hooks/use-palette';
@@ -43,7 +43,7 @@ export function StationAvailability({ station }: { station: Station }): ReactNod
             className="min-w-[86px] grow rounded-control p-2.5"
           >
             <View className="flex-row items-center justify-between gap-1">
-              <Text variant="title" color={color} style={{ fontVariant: ['tabular-nums'] }}>
+              <Text variant="title" color={color} style={TABULAR_FIGURES}>
                 {count}
               </Text>
               <Icon name={COUNT_APPEARANCE[kind].icon} color={color} />

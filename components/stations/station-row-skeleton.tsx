@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SkeletonShape } from '@/components/ui/skeleton';
 
-/** The outline of a `StationRow`. Place it inside a `Skeleton`. */
+/** The outline of a `StationRow`. Render it inside a `Skeleton`. */
 export function StationRowSkeleton(): ReactNode {
   return (
     <View className="min-h-16 flex-row items-center gap-1 py-2.5 pl-4 pr-3">

@@ -4,7 +4,7 @@ import { DirectionArrow } from '@/components/position/direction-arrow';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { TextColumn } from '@/components/ui/text-column';
-import { Touchable, type TouchableProps } from '@/components/ui/touchable';
+import { Touchable } from '@/components/ui/touchable';
 import { useFavoriteStation } from '@/hooks/use-favorite-station';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { useAvailableCountKinds, useStationSummary } from '@/hooks/use-stations';
@@ -12,10 +12,7 @@ import { describeCounts } from '@/lib/stations/describe-station';
 import { ClosureTag } from './closure-tag';
 import { CountTiles } from './count-tiles';
 
-interface StationRowProps extends Pick<
-  TouchableProps,
-  'accessibilityActions' | 'onAccessibilityAction'
-> {
+interface StationRowProps {
   stationId: string;
   /** For example "120 m" or "90 m from Work". */
   distanceText: string;
@@ -46,7 +43,6 @@ export const StationRow = memo(function StationRow({
   hasStar = true,
   renderName = (name) => name,
   onPress,
-  ...accessibilityProps
 }: StationRowProps): ReactNode {
   const { t } = useLocalizer();
   const station = useStationSummary(stationId);
@@ -70,7 +66,6 @@ export const StationRow = memo(function StationRow({
       label={spokenParts.filter(Boolean).join(', ')}
       onPress={() => onPress(stationId)}
       className="min-h-16 justify-center gap-1 py-2.5 pl-4 pr-3"
-      {...accessibilityProps}
     >
       {!!heading && (
         <Text variant="label" color="textMuted">

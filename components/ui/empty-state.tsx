@@ -14,7 +14,7 @@ interface EmptyStateProps {
   action?: { label: string; icon?: IconName; onPress: () => void; isBusy?: boolean };
 }
 
-/** Fills a screen that has no content to show. Place it in a scroll view with a growing container. */
+/** Fills a screen that has no content to show. Render it in a scroll view with a growing container. */
 export function EmptyState({ icon, color, title, message, action }: EmptyStateProps): ReactNode {
   return (
     <View className="grow items-center justify-center px-4 pb-16 pt-8">

@@ -187,7 +187,7 @@ export function createMapEngine(os: DeviceInfo['os'], initialProps: MapViewProps
       const pose = normalizePose({
         center: unprojectPoint(current, from),
         zoom: current.zoom + zoomDelta,
-        heading: current.heading + (props.rotateEnabled === false ? 0 : headingDelta),
+        heading: current.heading + headingDelta,
       });
       const focalPoint = getFocalPoint(current);
       const center = unprojectPoint(

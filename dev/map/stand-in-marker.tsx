@@ -1,8 +1,7 @@
-import { useImperativeHandle, useState, type ReactNode, type RefAttributes } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Pressable, type ViewStyle } from 'react-native';
 import type { MapMarkerProps } from 'react-native-maps';
 import { useStore } from 'zustand';
-import type { MarkerHandle } from '@/components/map/map-primitives';
 import { buildEvent, useMapEngine, type MapEngine } from './map-engine';
 import { projectCoordinate, type MapProjection } from './map-projection';
 
@@ -34,23 +33,15 @@ function buildTransform(
   ];
 }
 
-export function StandInMarker({
-  ref,
-  ...props
-}: MapMarkerProps & RefAttributes<MarkerHandle>): ReactNode {
+export function StandInMarker(props: MapMarkerProps): ReactNode {
   const { children, coordinate, onPress, tracksViewChanges = true } = props;
   const engine = useMapEngine();
   const projection = useStore(engine.store);
 
-  // Google Maps shows a bitmap of the children. Without `tracksViewChanges`, only redraw() updates it.
+  // Google Maps shows a bitmap of the children, which it updates only with `tracksViewChanges`.
   const [drawnChildren, setDrawnChildren] = useState(children);
   const isAndroid = engine.os === 'android';
   if (isAndroid && tracksViewChanges && drawnChildren !== children) setDrawnChildren(children);
-  useImperativeHandle(
-    ref,
-    () => ({ redraw: () => void (isAndroid && setDrawnChildren(children)) }),
-    [isAndroid, children],
-  );
 
   function handlePress(): void {
     let stopsPropagation = props.stopPropagation ?? false;

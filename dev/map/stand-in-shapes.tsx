@@ -36,14 +36,8 @@ export function StandInCircle(props: MapCircleProps): ReactNode {
 
 export function StandInPolyline(props: MapPolylineProps): ReactNode {
   const { coordinates, strokeWidth = 1, strokeColor = 'black', lineCap = 'round' } = props;
-  const engine = useMapEngine();
-  const projection = useStore(engine.store);
+  const projection = useStore(useMapEngine().store);
   const points = coordinates.map((coordinate) => projectCoordinate(projection, coordinate));
-  // On Android, a round cap turns each dash into a dot.
-  const drawsDots = engine.os === 'android' && lineCap === 'round';
-  const dashPattern = props.lineDashPattern?.map((length, index) =>
-    drawsDots && index % 2 === 0 ? 0 : length,
-  );
   return (
     <ShapeLayer testID="map-polyline">
       <Polyline
@@ -52,7 +46,6 @@ export function StandInPolyline(props: MapPolylineProps): ReactNode {
         stroke={strokeColor}
         strokeWidth={strokeWidth}
         strokeLinecap={lineCap}
-        strokeDasharray={dashPattern}
       />
     </ShapeLayer>
   );
