@@ -6,7 +6,7 @@ import { REPOSITORY_ROOT, runExpo } from '@/dev/servers/expo-cli';
 const PLATFORMS = ['ios', 'android'];
 const MAX_BYTECODE_BYTES = 5_500_000;
 const UNSHIPPED_SOURCE_PATTERN = /^\/(dev|test|scripts)\//;
-/** Guards the check above against a change in the format of source map paths. */
+/** Must be in the source map, or the path format changed and the pattern above matches nothing. */
 const SHIPPED_SOURCE = '/lib/create-app-stores.ts';
 /** The Hermes compiler that npm ships for Linux is an x86-64 binary. */
 const CAN_COMPILE_BYTECODE = process.platform !== 'linux' || process.arch === 'x64';

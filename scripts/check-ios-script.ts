@@ -3,12 +3,13 @@
 import { deepStrictEqual, equal, ok } from 'node:assert';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { parseArgs } from 'node:util';
 import { DEFAULT_NETWORK } from '@/constants/networks';
+import { listCaptureFiles, readCaptureFile } from '@/dev/feed-server/capture';
 import { buildDataBody, buildDiscoveryBody, DATA_FILES } from '@/dev/feed-server/feed-bodies';
 import { generateStations } from '@/dev/feed-server/generate-stations';
 import { getMedianPoint } from '@/dev/feed-server/median';
@@ -53,15 +54,15 @@ function generateBodies(): FeedBodies {
 }
 
 function readBodies(directory: string): FeedBodies {
-  const entries = DATA_FILES.map((file) => {
-    const filePath = path.join(directory, `${file}.json`);
-    const isOmitted = file === 'vehicle_types' && !existsSync(filePath);
-    return [file, isOmitted ? '' : readFileSync(filePath, 'utf8')];
-  });
-  return { gbfs: DISCOVERY_BODY, ...Object.fromEntries(entries) };
+  const entries = listCaptureFiles(directory).map((file) => [
+    file,
+    readCaptureFile(directory, file),
+  ]);
+  // Discovery lists `vehicle_types`, and the body of a failed request is empty.
+  return { gbfs: DISCOVERY_BODY, vehicle_types: '', ...Object.fromEntries(entries) };
 }
 
-/** Places the rider in the middle of the network at the time of its status file. */
+/** Returns the input for a rider at the median station position, at the time of its status file. */
 function buildInput(bodies: FeedBodies, language: Language): ScriptInput {
   const point = getMedianPoint(parseStationInformation(bodies.station_information ?? ''));
   const now = parseStationStatus(bodies.station_status ?? '', Date.now()).updatedAt;

@@ -19,6 +19,12 @@ type PageFunction<Subject, Argument, Result> = (
   argument: Argument,
 ) => Result | Promise<Result>;
 
+/** Runs `callback` on `Subject` in the browser. */
+type Evaluator<Subject> = <Result, Argument = undefined>(
+  callback: PageFunction<Subject, Argument, Result>,
+  argument?: Argument,
+) => Promise<Result>;
+
 /** Operates the previewed app. Each action resolves once the screen has stopped changing. */
 export interface AppDriver extends Touchscreen {
   page: Page;
@@ -33,15 +39,11 @@ export interface AppDriver extends Touchscreen {
   findEmptyMapPoint(start: ScreenPoint): Promise<ScreenPoint>;
   /** Waits for feed responses, then for animations to end. */
   waitForIdle(): Promise<void>;
-  evaluatePreview<Result, Argument = undefined>(
-    callback: PageFunction<Preview, Argument, Result>,
-    argument?: Argument,
-  ): Promise<Result>;
-  evaluateStores<Result, Argument = undefined>(
-    callback: PageFunction<AppStores, Argument, Result>,
-    argument?: Argument,
-  ): Promise<Result>;
+  evaluatePreview: Evaluator<Preview>;
+  evaluateStores: Evaluator<AppStores>;
   setPhoneState(changes: Partial<PhoneState>): Promise<void>;
+  /** Applies `changes` while the app is in the background, as the system settings do. */
+  changeSystemSettings(changes: Partial<PhoneState>): Promise<void>;
   setPreviewSettings(changes: Partial<PreviewSettings>): Promise<void>;
   advanceClock(durationMs: number): Promise<void>;
   /** Rides at 18 km/h of simulated time until within `stopDistanceM` of `destination`. */
@@ -109,7 +111,7 @@ export async function createAppDriver(
     return result;
   }
 
-  function createEvaluator<Subject>(subjectExpression: string) {
+  function createEvaluator<Subject>(subjectExpression: string): Evaluator<Subject> {
     return async <Result, Argument>(
       callback: PageFunction<Subject, Argument, Result>,
       argument?: Argument,
@@ -126,7 +128,7 @@ export async function createAppDriver(
       .last();
   }
 
-  const evaluatePreview: AppDriver['evaluatePreview'] = createEvaluator('window.preview');
+  const evaluatePreview = createEvaluator<Preview>('window.preview');
 
   return {
     page,
@@ -146,6 +148,8 @@ export async function createAppDriver(
     moveFingers: (...parameters) => completeAction(touchscreen.moveFingers(...parameters)),
     setPhoneState: (changes) =>
       evaluatePreview(({ phone }, state) => phone.state.setState(state), changes),
+    changeSystemSettings: (changes) =>
+      evaluatePreview((preview, state) => preview.changeSystemSettings(state), changes),
     setPreviewSettings: (changes) =>
       evaluatePreview(({ settings }, state) => settings.setState(state), changes),
     advanceClock: (durationMs) =>

@@ -1,6 +1,3 @@
-import { existsSync } from 'node:fs';
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import type { Network } from '@/constants/networks';
 import { parseDiscovery } from '@/lib/gbfs/discovery';
 import { parseFeedBody } from '@/lib/gbfs/feed-body';
@@ -8,6 +5,7 @@ import { isJsonObject, readTimestamp } from '@/lib/gbfs/feed-values';
 import { REQUEST_TIMEOUT_MS } from '@/lib/gbfs/fetch-feed-file';
 import type { Station } from '@/lib/stations/station';
 import { MINUTE_MS, SECOND_MS } from '@/lib/time';
+import { listCaptureFiles, readCaptureFile } from './capture';
 import { buildDataBody, DATA_FILES, type DataFile } from './feed-bodies';
 import { generateStations } from './generate-stations';
 
@@ -34,14 +32,15 @@ function simulateTraffic(station: Station, index: number, now: number): Station 
   };
 }
 
+/** Returns the stations that the preview shows for a network, before simulated traffic. */
+export function generateNetworkStations({ center }: Network): Station[] {
+  return generateStations({ count: GENERATED_STATION_COUNT, seed: GENERATOR_SEED, center });
+}
+
 export const generatedSource: FeedSource = {
   files: DATA_FILES,
-  async readBody(file, { center }, now) {
-    const stations = generateStations({
-      count: GENERATED_STATION_COUNT,
-      seed: GENERATOR_SEED,
-      center,
-    });
+  async readBody(file, network, now) {
+    const stations = generateNetworkStations(network);
     const currentStations = stations.map((station, index) => simulateTraffic(station, index, now));
     return buildDataBody(file, currentStations, now);
   },
@@ -68,11 +67,10 @@ function shiftStatusTimestamps(body: string, now: number, sourceNow?: number): s
 
 /** Serves the files in `directory` as if they had just been published. */
 export function openCaptureSource(directory: string): FeedSource {
-  const getPath = (file: DataFile): string => join(directory, `${file}.json`);
   return {
-    files: DATA_FILES.filter((file) => file !== 'vehicle_types' || existsSync(getPath(file))),
+    files: listCaptureFiles(directory),
     async readBody(file, _network, now) {
-      const body = await readFile(getPath(file), 'utf8');
+      const body = readCaptureFile(directory, file);
       return file === 'station_status' ? shiftStatusTimestamps(body, now) : body;
     },
   };

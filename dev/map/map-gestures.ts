@@ -8,7 +8,7 @@ const WHEEL_IDLE_MS = 150;
 const WHEEL_DELTA_PER_ZOOM_LEVEL = 250;
 const ROTATION_DEG_PER_DP = 0.5;
 
-const getDistance = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.y - b.y);
+const getDistanceDp = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.y - b.y);
 const getMidpoint = (a: Point, b: Point): Point => ({ x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 });
 const getAngleDeg = (a: Point, b: Point): number =>
   Math.atan2(b.y - a.y, b.x - a.x) / RADIANS_PER_DEGREE;
@@ -47,7 +47,7 @@ export function attachMapGestures(canvas: HTMLCanvasElement, engine: MapEngine):
     const from = pointers.get(event.pointerId);
     if (!from || phase === 'longPressed') return;
     const to = getPoint(event);
-    if (phase === 'pressing' && getDistance(from, to) < DRAG_THRESHOLD_DP) return;
+    if (phase === 'pressing' && getDistanceDp(from, to) < DRAG_THRESHOLD_DP) return;
 
     phase = 'dragging';
     window.clearTimeout(longPressTimer);
@@ -59,7 +59,7 @@ export function attachMapGestures(canvas: HTMLCanvasElement, engine: MapEngine):
         from: getMidpoint(from, otherPoint),
         to: getMidpoint(to, otherPoint),
         zoomDelta: Math.log2(
-          (getDistance(to, otherPoint) + 1) / (getDistance(from, otherPoint) + 1),
+          (getDistanceDp(to, otherPoint) + 1) / (getDistanceDp(from, otherPoint) + 1),
         ),
         headingDelta: getAngleDeg(from, otherPoint) - getAngleDeg(to, otherPoint),
       });

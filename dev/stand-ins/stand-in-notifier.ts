@@ -105,7 +105,8 @@ export function createStandInNotifier(
       schedule: (...parameters) => process.runNativeCall(() => schedule(...parameters)),
       hasScheduled: () => process.runNativeCall(() => store.getState().scheduledAt !== null),
       cancelScheduled: () => process.runNativeCall(cancelScheduled),
-      listDelivered: () => process.runNativeCall(() => store.getState().tray.map((n) => n.data)),
+      listDelivered: () =>
+        process.runNativeCall(() => store.getState().tray.map(({ data }) => data)),
       dismissDelivered: () => process.runNativeCall(() => store.setState({ tray: [] })),
       subscribeToResponses(listener) {
         responseListener = listener;

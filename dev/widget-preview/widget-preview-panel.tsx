@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { Dimensions, useColorScheme } from 'react-native';
+import { Dimensions } from 'react-native';
 import type { ClickActionProps, WidgetRepresentation } from 'react-native-android-widget';
 import { useStore } from 'zustand';
 import widgetConstants from '@/constants/widget.json';
 import type { StandInPhone } from '@/dev/stand-ins/stand-in-phone';
 import type { PublishedSnapshot } from '@/dev/stand-ins/stand-in-widgets';
+import { useAppColorScheme } from '@/hooks/use-palette';
 import { APP_LINK } from '@/lib/actions/action-links';
 import type { AppStores } from '@/lib/create-app-stores';
 import { buildWidgetContent } from '@/lib/widgets/widget-content';
@@ -48,7 +49,7 @@ function PlacedWidget({
   width,
   height,
 }: WidgetPreviewProps & WidgetDimensions & { label: string }): ReactNode {
-  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = useAppColorScheme();
   const published = useStore(phone.widgets.published);
   const [drawing, setDrawing] = useState<HandlerDrawing | null>(null);
   if (!published) return null;

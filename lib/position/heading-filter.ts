@@ -17,7 +17,7 @@ export function rejectJitter(targetDeg: number | null, readingDeg: number): numb
 }
 
 /** One step of exponential smoothing along the shortest arc. Repeated steps reach `targetDeg`. */
-export function smoothHeading(currentDeg: number | null, targetDeg: number): number {
+export function getSmoothedHeadingDeg(currentDeg: number | null, targetDeg: number): number {
   if (currentDeg === null) return targetDeg;
   const turnDeg = getTurnDeg(currentDeg, targetDeg);
   if (Math.abs(turnDeg) <= CONVERGENCE_THRESHOLD_DEG) return targetDeg;

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Clock } from '@/lib/services';
 import { SECOND_MS } from '@/lib/time';
-import { getRidingCourseDeg, rejectJitter, smoothHeading } from './heading-filter';
+import { getRidingCourseDeg, rejectJitter, getSmoothedHeadingDeg } from './heading-filter';
 import type { CompassReading, Position } from './location-provider';
 import { createRestartableTimer } from '@/lib/restartable-timer';
 
@@ -53,7 +53,8 @@ export function createHeadingStore(clock: Clock): HeadingStore {
 
   function publishStep(): void {
     const state = store.getState();
-    const headingDeg = targetDeg === null ? null : smoothHeading(state.headingDeg, targetDeg);
+    const headingDeg =
+      targetDeg === null ? null : getSmoothedHeadingDeg(state.headingDeg, targetDeg);
     const compassSpreadDeg = compass && COMPASS_SPREADS_DEG[compass.accuracyLevel];
     const spreadDeg = (courseDeg === null ? compassSpreadDeg : null) ?? NARROW_SPREAD_DEG;
     if (headingDeg === state.headingDeg && spreadDeg === state.spreadDeg) return;

@@ -2,11 +2,10 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { parseArgs } from 'node:util';
-import { chromium, type Browser } from '@playwright/test';
-import { getLaunchOptions } from '@/dev/driver/chromium';
+import type { Browser } from '@playwright/test';
 import { openApp, type AppOptions } from '@/dev/driver/open-app';
+import { runWithPreview } from '@/dev/driver/run-with-preview';
 import { REPOSITORY_ROOT } from '@/dev/servers/expo-cli';
-import { startPreviewServer } from '@/dev/servers/exported-preview';
 import { findControlFaults } from './find-control-faults';
 import type { Scene } from './scene';
 
@@ -88,20 +87,14 @@ async function captureScreenshots(): Promise<void> {
   const jobs = await listJobs(positionals, variants);
   if (jobs.length === 0) throw new Error(`No scene matches ${positionals.join(', ')}`);
 
-  const launchOptions = getLaunchOptions();
-  const server = await startPreviewServer();
-  const browser = await chromium.launch(launchOptions);
-  try {
+  await runWithPreview(async (browser, url) => {
     for (const job of jobs) {
-      for (const error of new Set(await captureScene(browser, server.url, job))) {
+      for (const error of new Set(await captureScene(browser, url, job))) {
         console.error(`${job.feature}/${job.scene.name} (${job.variant}): ${error}`);
         process.exitCode = 1;
       }
     }
-  } finally {
-    await browser.close();
-    await server.close();
-  }
+  });
 }
 
 captureScreenshots().catch((error: unknown) => {

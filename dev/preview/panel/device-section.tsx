@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { createPhoneStateStore, type PhoneState } from '@/dev/stand-ins/phone-state';
-import { resolveSystemLanguage } from '@/lib/i18n/languages';
+import { LANGUAGE_NAMES, LANGUAGES, resolveSystemLanguage } from '@/lib/i18n/languages';
 import type { SystemLocale } from '@/lib/services';
 import { Section, SelectField, SwitchField, type SectionProps } from './controls';
 
@@ -19,12 +19,7 @@ const SCHEME_OPTIONS = [
   ['light', 'Light'],
   ['dark', 'Dark'],
 ] as const;
-const LANGUAGE_OPTIONS = [
-  ['en', 'English'],
-  ['es', 'Español'],
-  ['ca', 'Català'],
-  ['fr', 'Français'],
-] as const;
+const LANGUAGE_OPTIONS = LANGUAGES.map((language) => [language, LANGUAGE_NAMES[language]] as const);
 const TEXT_SCALE_OPTIONS = [1, 1.3, 1.6, 2].map((scale) => [scale, `${scale * 100}%`] as const);
 const STORAGE_OPTIONS = [
   [null, 'Working'],

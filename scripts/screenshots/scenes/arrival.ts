@@ -20,15 +20,6 @@ function tapNotification(app: AppDriver): Promise<void> {
   return app.tap(app.page.getByTestId('notification').getByRole('button').first());
 }
 
-/** Changes the phone as a visit to the system settings does. */
-async function changeSystemSettings(
-  app: AppDriver,
-  changes: Parameters<AppDriver['setPhoneState']>[0],
-): Promise<void> {
-  await app.setPhoneState({ isAppActive: false, ...changes });
-  await app.setPhoneState({ isAppActive: true });
-}
-
 export const scenes: Scene[] = [
   {
     name: 'ride-route',
@@ -62,9 +53,9 @@ export const scenes: Scene[] = [
     name: 'degraded-offline',
     async run(app, capture) {
       await startRoute(app);
-      await changeSystemSettings(app, { notifications: 'denied' });
+      await app.changeSystemSettings({ notifications: 'denied' });
       await capture('degraded-muted');
-      await changeSystemSettings(app, { notifications: 'granted', isConnected: false });
+      await app.changeSystemSettings({ notifications: 'granted', isConnected: false });
       await app.advanceClock(6 * MINUTE_MS);
     },
   },
@@ -75,11 +66,11 @@ export const scenes: Scene[] = [
       await startRoute(app);
       await capture('start-disclosure');
       await app.tap(app.t('common.notNow'));
-      await changeSystemSettings(app, { background: 'denied' });
+      await app.changeSystemSettings({ background: 'denied' });
       await capture('start-background-denied');
-      await changeSystemSettings(app, { background: 'granted', notifications: 'denied' });
+      await app.changeSystemSettings({ background: 'granted', notifications: 'denied' });
       await capture('start-notifications-denied');
-      await changeSystemSettings(app, { notifications: 'granted', isConnected: false });
+      await app.changeSystemSettings({ notifications: 'granted', isConnected: false });
     },
   },
   {

@@ -1,6 +1,6 @@
 import { DEFAULT_NETWORK } from '@/constants/networks';
 import type { AppDriver } from '@/dev/driver/app-driver';
-import { generateStations } from '@/dev/feed-server/generate-stations';
+import { generateNetworkStations } from '@/dev/feed-server/feed-sources';
 import { getClosure, type Station } from '@/lib/stations/station';
 import { MINUTE_MS } from '@/lib/time';
 import {
@@ -14,7 +14,7 @@ import { getPointFromCenter } from '@/test/support/build-station';
 import { offsetPoint } from '@/lib/geo/geo-point';
 import type { Scene } from '../scene';
 
-const STATIONS = generateStations({ count: 500, seed: 7, center: DEFAULT_NETWORK.center });
+const STATIONS = generateNetworkStations(DEFAULT_NETWORK);
 const findStation = (predicate: (station: Station) => boolean): Station =>
   STATIONS.find(predicate)!;
 

@@ -97,7 +97,7 @@ export const scenes: Scene[] = [
       await app.advanceClock(MINUTE_MS);
     },
   },
-  { name: 'no-map-key', options: { hasMap: false, phone: { os: 'android' } }, async run() {} },
+  { name: 'no-map-key', options: { hasMap: false, phone: { os: 'android' } } },
   {
     name: 'storage-full',
     async run(app) {

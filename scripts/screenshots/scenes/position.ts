@@ -28,8 +28,7 @@ export const scenes: Scene[] = [
     options: { phone: { foreground: 'undetermined' } },
     async run(app, capture) {
       await capture('intro');
-      await app.setPhoneState({ isAppActive: false, foreground: 'denied' });
-      await app.setPhoneState({ isAppActive: true });
+      await app.changeSystemSettings({ foreground: 'denied' });
       await capture('denied');
       await app.tap(app.t('position.recenter.unavailable'));
     },

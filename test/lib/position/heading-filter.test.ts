@@ -4,7 +4,7 @@ import {
   getRidingCourseDeg,
   JITTER_THRESHOLD_DEG,
   rejectJitter,
-  smoothHeading,
+  getSmoothedHeadingDeg,
 } from '@/lib/position/heading-filter';
 
 const PROPERTY_OPTIONS = { seed: 4 };
@@ -40,18 +40,18 @@ describe('getTurnDeg', () => {
   });
 });
 
-describe('smoothHeading', () => {
+describe('getSmoothedHeadingDeg', () => {
   it('adopts the first heading at once', () => {
-    expect(smoothHeading(null, 200)).toBe(200);
+    expect(getSmoothedHeadingDeg(null, 200)).toBe(200);
   });
 
   it('passes through north between 359° and 1°', () => {
-    expect(smoothHeading(359, 1)).toBeCloseTo(359.9);
+    expect(getSmoothedHeadingDeg(359, 1)).toBeCloseTo(359.9);
   });
 
   it('stays on the shortest arc between the current heading and the target', () => {
     const property = fc.property(headingArbitrary, headingArbitrary, (currentDeg, targetDeg) => {
-      const nextDeg = smoothHeading(currentDeg, targetDeg);
+      const nextDeg = getSmoothedHeadingDeg(currentDeg, targetDeg);
       const pathDeg =
         Math.abs(getTurnDeg(currentDeg, nextDeg)) + Math.abs(getTurnDeg(nextDeg, targetDeg));
       expect(pathDeg).toBeCloseTo(Math.abs(getTurnDeg(currentDeg, targetDeg)));
@@ -62,7 +62,8 @@ describe('smoothHeading', () => {
   it('reaches any target exactly within ten steps', () => {
     const property = fc.property(headingArbitrary, headingArbitrary, (startDeg, targetDeg) => {
       let headingDeg = startDeg;
-      for (let step = 0; step < 10; step += 1) headingDeg = smoothHeading(headingDeg, targetDeg);
+      for (let step = 0; step < 10; step += 1)
+        headingDeg = getSmoothedHeadingDeg(headingDeg, targetDeg);
       expect(headingDeg).toBe(targetDeg);
     });
     fc.assert(property, PROPERTY_OPTIONS);
