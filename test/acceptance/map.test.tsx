@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { buildStation, getPointFromCenter, SAMPLE_STATIONS } from '@/test/support/build-station';
 import { getMarker, listMarkers, pressMarker } from '@/test/support/map-queries';
-import { pressButton, pressElement, renderApp } from '@/test/support/render-app';
+import { pressButton, pressElement, pressTab, renderApp } from '@/test/support/render-app';
 
 test('acceptance 1: a fresh install shows the markers in the viewport with counts, and no favorites or recent searches', async () => {
   const distantStation = buildStation({ id: '900', name: 'Distant', ...getPointFromCenter(4000) });
@@ -24,7 +24,7 @@ test('acceptance 1: a fresh install shows the markers in the viewport with count
 test('acceptance 2: switching the mode to docks shows dock counts on the markers', async () => {
   await renderApp();
 
-  await pressElement(screen.getByRole('tab', { name: 'Docks' }));
+  await pressTab('Docks');
 
   expect(getMarker(/^València, 284/)).toHaveTextContent('13');
   expect(getMarker(/^Balmes, 72/)).toHaveTextContent('25');

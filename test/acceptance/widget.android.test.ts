@@ -1,5 +1,5 @@
-import { listStationRows, listTexts, sendWidgetEvent } from '../support/android-launcher';
-import { createTestPhone } from '../support/test-phone';
+import { listStationRows, listTexts, sendWidgetEvent } from '@/test/support/android-launcher';
+import { createTestPhone } from '@/test/support/test-phone';
 
 test('acceptance 12: an added Android widget shows the 3 nearest stations, counts and time', async () => {
   const phone = createTestPhone({ os: 'android' });

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@/lib/time';
 import { WIDGET_ROW_COUNTS } from '@/lib/widgets/widget-snapshot';
-import { loadIosTimeline } from '../support/ios-extension';
-import { createTestPhone, launchApp } from '../support/test-phone';
+import { loadIosTimeline } from '@/test/support/ios-extension';
+import { createTestPhone, launchApp } from '@/test/support/test-phone';
 
 test('acceptance 12: the built iOS script returns the 3 nearest stations, counts and time', async () => {
   const phone = createTestPhone({ os: 'ios' });

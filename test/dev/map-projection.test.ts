@@ -8,7 +8,7 @@ import {
   type MapProjection,
 } from '@/dev/map/map-projection';
 import { convertToLatLng } from '@/lib/geo/geo-point';
-import { CITY_CENTER, getPointFromCenter } from '../support/build-station';
+import { CITY_CENTER, getPointFromCenter } from '@/test/support/build-station';
 
 const PROJECTION: MapProjection = {
   center: convertToLatLng(CITY_CENTER),

@@ -19,7 +19,7 @@ const getRow = (app: AppDriver, number: number) =>
 const getRowLeft = async (app: AppDriver, number: number) =>
   (await getRow(app, number).boundingBox())!.x;
 
-test('a swipe reveals Delete, which removes that entry for good', async ({ openApp }) => {
+test('a swipe reveals Delete, which removes that entry from storage', async ({ openApp }) => {
   const app = await openApp();
   await openRecent(app, 3);
   await app.drag(getRow(app, 2), SWIPE_LEFT);

@@ -60,7 +60,7 @@ function loadAdapters() {
     native,
     ...require('@/platform/speech'),
     ...require('@/platform/system-shortcuts'),
-    async subscribe() {
+    async subscribeToLinks() {
       const links: string[] = [];
       const unsubscribe = incomingLinks.subscribe((link: string) => links.push(link));
       await flushPromises();
@@ -74,27 +74,27 @@ const encodePendingLink = (ageMs = 0) =>
 
 describe('incoming links', () => {
   test('reports the launch URL to the first subscriber only', async () => {
-    const { native, subscribe } = loadAdapters();
+    const { native, subscribeToLinks } = loadAdapters();
     native.latestUrl = LINK;
 
-    expect((await subscribe()).links).toEqual([LINK]);
-    expect((await subscribe()).links).toEqual([]);
+    expect((await subscribeToLinks()).links).toEqual([LINK]);
+    expect((await subscribeToLinks()).links).toEqual([]);
   });
 
-  test('does not take a URL that it has reported for a launch URL', async () => {
-    const { native, subscribe } = loadAdapters();
-    const { links } = await subscribe();
+  test('does not repeat a reported URL as the launch URL', async () => {
+    const { native, subscribeToLinks } = loadAdapters();
+    const { links } = await subscribeToLinks();
 
     native.latestUrl = LINK;
     native.urls.emit({ url: LINK });
 
     expect(links).toEqual([LINK]);
-    expect((await subscribe()).links).toEqual([]);
+    expect((await subscribeToLinks()).links).toEqual([]);
   });
 
   test('reports nothing after unsubscribing', async () => {
-    const { native, subscribe } = loadAdapters();
-    const { links, unsubscribe } = await subscribe();
+    const { native, subscribeToLinks } = loadAdapters();
+    const { links, unsubscribe } = await subscribeToLinks();
     unsubscribe();
     await flushPromises();
 
@@ -107,15 +107,15 @@ describe('incoming links', () => {
   });
 
   testOnIos('reports the link of an intent that ran before JavaScript', async () => {
-    const { native, subscribe } = loadAdapters();
+    const { native, subscribeToLinks } = loadAdapters();
     native.appGroup.set('pendingLink', encodePendingLink());
 
-    expect((await subscribe()).links).toEqual([LINK]);
+    expect((await subscribeToLinks()).links).toEqual([LINK]);
   });
 
   testOnIos('reports the link of an intent once, on activation and wake-up', async () => {
-    const { native, subscribe } = loadAdapters();
-    const { links } = await subscribe();
+    const { native, subscribeToLinks } = loadAdapters();
+    const { links } = await subscribeToLinks();
 
     native.appGroup.set('pendingLink', encodePendingLink());
     native.appStates.emit('active');
@@ -125,8 +125,8 @@ describe('incoming links', () => {
   });
 
   testOnIos('reports the link of an intent that ran while the app was active', async () => {
-    const { native, subscribe } = loadAdapters();
-    const { links } = await subscribe();
+    const { native, subscribeToLinks } = loadAdapters();
+    const { links } = await subscribeToLinks();
 
     native.appGroup.set('pendingLink', encodePendingLink());
     native.urls.emit({ url: 'dockbell://' });
@@ -135,24 +135,24 @@ describe('incoming links', () => {
   });
 
   testOnIos('discards the link of an abandoned intent', async () => {
-    const { native, subscribe } = loadAdapters();
+    const { native, subscribeToLinks } = loadAdapters();
     native.appGroup.set('pendingLink', encodePendingLink(2 * MINUTE_MS));
 
-    expect((await subscribe()).links).toEqual([]);
+    expect((await subscribeToLinks()).links).toEqual([]);
     expect(native.appGroup.size).toBe(0);
   });
 
   testOnAndroid('reports a launch shortcut once, in a process that started headless', async () => {
-    const { native, subscribe } = loadAdapters();
+    const { native, subscribeToLinks } = loadAdapters();
     native.launchShortcut = { id: LINK };
 
-    expect((await subscribe()).links).toEqual([LINK]);
-    expect((await subscribe()).links).toEqual([]);
+    expect((await subscribeToLinks()).links).toEqual([LINK]);
+    expect((await subscribeToLinks()).links).toEqual([]);
   });
 
   testOnAndroid('reports a shortcut chosen while the app runs', async () => {
-    const { native, subscribe } = loadAdapters();
-    const { links } = await subscribe();
+    const { native, subscribeToLinks } = loadAdapters();
+    const { links } = await subscribeToLinks();
 
     native.shortcuts.emit({ id: LINK });
 

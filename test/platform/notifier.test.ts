@@ -173,33 +173,33 @@ describe('delivery', () => {
 });
 
 describe('taps', () => {
-  function subscribe() {
+  function subscribeToTaps() {
     const listener = jest.fn();
     createNotifier().subscribeToResponses(listener);
     return listener;
   }
 
   it('reports the Directions action', () => {
-    const listener = subscribe();
+    const listener = subscribeToTaps();
     emitNativeResponse(buildNativeResponse(ALERT, 'directions'));
     expect(listener.mock.calls).toEqual([[{ data: ALERT, action: 'directions' }]]);
   });
 
   it('reports the launching tap once when the listener also receives it', () => {
     mocks.getLastNotificationResponse.mockReturnValue(buildNativeResponse(ALERT));
-    const listener = subscribe();
+    const listener = subscribeToTaps();
     emitNativeResponse(buildNativeResponse(ALERT));
     expect(listener.mock.calls).toEqual([[{ data: ALERT, action: 'open' }]]);
   });
 
   it('clears a handled tap, so that a reload does not repeat it', () => {
-    subscribe();
+    subscribeToTaps();
     emitNativeResponse(buildNativeResponse(ALERT));
     expect(mocks.clearLastNotificationResponse).toHaveBeenCalled();
   });
 
   it('ignores a tap with malformed data', () => {
-    const listener = subscribe();
+    const listener = subscribeToTaps();
     emitNativeResponse(buildNativeResponse({ watchId: 7 }));
     expect(listener).not.toHaveBeenCalled();
   });

@@ -3,12 +3,12 @@ import {
   MEDIUM_WIDGET,
   SMALL_WIDGET,
   takeDrawings,
-} from '../support/android-launcher';
+} from '@/test/support/android-launcher';
 import { systemClock } from '@/lib/system-clock';
 import { createWidgetHost } from '@/platform/widget-host';
-import { androidWidgetModule } from '../support/android-widget-module';
-import { buildWidgetSnapshot } from '../support/build-widget-snapshot';
-import { flushPromises } from '../support/test-phone';
+import { androidWidgetModule } from '@/test/support/android-widget-module';
+import { buildWidgetSnapshot } from '@/test/support/build-widget-snapshot';
+import { flushPromises } from '@/test/support/test-phone';
 
 test('publishing redraws each placed widget at its own size', async () => {
   androidWidgetModule.getWidgetInfo.mockResolvedValue([SMALL_WIDGET, MEDIUM_WIDGET]);

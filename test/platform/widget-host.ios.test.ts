@@ -1,7 +1,7 @@
 import { ExtensionStorage } from '@bacons/apple-targets';
 import { systemClock } from '@/lib/system-clock';
 import { createWidgetHost } from '@/platform/widget-host';
-import { buildWidgetSnapshot } from '../support/build-widget-snapshot';
+import { buildWidgetSnapshot } from '@/test/support/build-widget-snapshot';
 
 test('publishing stores the snapshot as a JSON string, then reloads the widgets', async () => {
   const calls: unknown[] = [];

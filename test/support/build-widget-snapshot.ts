@@ -1,7 +1,6 @@
 import type { WidgetSnapshot, WidgetStationData } from '@/lib/widgets/widget-snapshot';
 import { CITY_CENTER, SAMPLE_STATIONS } from './build-station';
-
-export const SNAPSHOT_TIME = new Date(2027, 0, 11, 9, 40).getTime();
+import { START_TIME } from './test-phone';
 
 export function buildWidgetSnapshot(
   overrides: Partial<WidgetSnapshot> = {},
@@ -12,10 +11,10 @@ export function buildWidgetSnapshot(
     locale: { language: 'en', usesImperialUnits: false, uses24HourClock: true },
     mode: 'bikes',
     labels: [],
-    position: { ...CITY_CENTER, accuracyM: 12, timestamp: SNAPSHOT_TIME },
+    position: { ...CITY_CENTER, accuracyM: 12, timestamp: START_TIME },
     data: {
       stations: SAMPLE_STATIONS,
-      updatedAt: SNAPSHOT_TIME,
+      updatedAt: START_TIME,
       hasMechanicalBikes: true,
       hasEbikes: true,
       ...dataOverrides,

@@ -3,7 +3,14 @@ import { ScrollView } from 'react-native';
 import type { FavoriteStation } from '@/lib/favorites/favorite-station-store';
 import type { SavedAddress } from '@/lib/favorites/saved-address-store';
 import { encodeEntries, FAVORITE_STATIONS_KEY, SAVED_ADDRESSES_KEY } from './build-favorites';
-import { createPresetPhone, pressButton, pressElement, renderApp, settleApp } from './render-app';
+import {
+  createPresetPhone,
+  pressButton,
+  pressElement,
+  pressTab,
+  renderApp,
+  settleApp,
+} from './render-app';
 import type { TestPhoneOptions } from './test-phone';
 
 interface RenderFavoritesOptions extends TestPhoneOptions {
@@ -28,7 +35,7 @@ export function renderFavorites({
 }
 
 export const openFavorites = () => pressElement(screen.getByLabelText('Favorites'));
-export const openAddressesTab = () => pressElement(screen.getByRole('tab', { name: 'Addresses' }));
+export const openAddressesTab = () => pressTab('Addresses');
 
 export async function typeLabel(text: string) {
   fireEvent.changeText(screen.getByLabelText('Label'), text);

@@ -43,10 +43,10 @@ export function listCircles(): MapCircleProps[] {
   return screen.UNSAFE_queryAllByType(StandInCircle).map(({ props }) => props as MapCircleProps);
 }
 
-/** `center` is the middle of the area inside `padding`. */
+/** `center` is the middle of the padded area. */
 export function getMapCamera() {
-  const { center, zoom, heading, padding } = getEngine().store.getState();
-  return { center: convertToGeoPoint(center), zoom, heading, padding };
+  const { center, zoom, heading } = getEngine().store.getState();
+  return { center: convertToGeoPoint(center), zoom, heading };
 }
 
 /** Returns the position of `point` in dp from the top left corner of the map. */
@@ -58,8 +58,8 @@ export function pressMarker(label: string | RegExp) {
   return pressElement(getMarker(label));
 }
 
-export async function pressMap(point: GeoPoint = getMapCamera().center) {
-  act(() => getEngine().pressMap(convertToLatLng(point)));
+export async function pressMap() {
+  act(() => getEngine().pressMap(convertToLatLng(getMapCamera().center)));
   await settleApp();
 }
 

@@ -1,6 +1,7 @@
 import { findNetworkById } from '@/lib/networks/find-networks';
 
 export const PARIS = findNetworkById('paris')!;
+export const MADRID = findNetworkById('madrid')!;
 export const OSLO = findNetworkById('oslo')!;
 
 /** Lisbon, 500 km from the nearest bundled network. */

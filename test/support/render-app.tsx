@@ -31,8 +31,16 @@ export async function pressElement(element: Parameters<typeof fireEvent.press>[0
   await settleApp();
 }
 
+export function getButton(name: string | RegExp) {
+  return screen.getByRole('button', { name });
+}
+
 export function pressButton(name: string | RegExp) {
-  return pressElement(screen.getByRole('button', { name }));
+  return pressElement(getButton(name));
+}
+
+export function pressTab(name: string) {
+  return pressElement(screen.getByRole('tab', { name }));
 }
 
 interface RenderAppOptions extends TestPhoneOptions {

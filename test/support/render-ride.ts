@@ -1,5 +1,4 @@
 import { act } from '@testing-library/react-native';
-import type { NotificationResponse } from '@/lib/arrival/arrival-services';
 import {
   ARRIVAL_STATIONS,
   DESTINATION,
@@ -30,10 +29,8 @@ export async function renderRide() {
       await app.setPhoneState({ riderPoint: getPointOnRoute(distanceM) });
       await app.advanceClock(UPDATE_INTERVAL_MS);
     },
-    async tapNotification(action?: NotificationResponse['action']) {
-      act(() =>
-        app.phone.arrival.notifier.tapNotification(getLastNotification(app.phone).id, action),
-      );
+    async tapNotification() {
+      act(() => app.phone.arrival.notifier.tapNotification(getLastNotification(app.phone).id));
       await settleApp();
     },
   };

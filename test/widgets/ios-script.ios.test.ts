@@ -1,14 +1,14 @@
-import { findNetworkById } from '@/lib/networks/find-networks';
 import { MINUTE_MS, SECOND_MS } from '@/lib/time';
-import { getPointFromCenter, SAMPLE_STATIONS } from '../support/build-station';
-import { loadIosTimeline } from '../support/ios-extension';
+import { OSLO } from '@/test/support/networks';
+import { getPointFromCenter, SAMPLE_STATIONS } from '@/test/support/build-station';
+import { loadIosTimeline } from '@/test/support/ios-extension';
 import {
   createTestPhone,
   flushPromises,
   launchApp,
   START_TIME,
   type TestPhoneOptions,
-} from '../support/test-phone';
+} from '@/test/support/test-phone';
 
 /** Returns a phone on which the app published at 9:40 and was then closed for `elapsedMs`. */
 async function createPhoneAfterUse(elapsedMs: number, options: TestPhoneOptions = {}) {
@@ -33,13 +33,12 @@ describe('requests', () => {
 
   test('go to the selected network', async () => {
     const phone = createTestPhone();
-    const oslo = findNetworkById('oslo')!;
-    (await launchApp(phone)).network.selectNetwork(oslo);
+    (await launchApp(phone)).network.selectNetwork(OSLO);
     await flushPromises();
     phone.killProcess();
     await phone.clock.advance(MINUTE_MS);
 
-    expect((await loadIosTimeline(phone)).requests[0]?.url).toBe(oslo.discoveryUrl);
+    expect((await loadIosTimeline(phone)).requests[0]?.url).toBe(OSLO.discoveryUrl);
   });
 
   test('are skipped right after a refresh by the app', async () => {

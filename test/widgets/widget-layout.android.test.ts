@@ -15,6 +15,6 @@ test('text follows the system font scale when it fits', () => {
   expect(getWidgetLayout({ width: 360, height: 300 }, 1.3).scale).toBe(1.3);
 });
 
-test('text does not grow in a widget with no room to spare', () => {
+test('text does not grow in a widget at the base height', () => {
   expect(getWidgetLayout({ width: 360, height: 158 }, 2).scale).toBe(1);
 });

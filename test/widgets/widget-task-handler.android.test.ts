@@ -7,7 +7,7 @@ import {
   SMALL_WIDGET,
   updateWidget,
   type NativeView,
-} from '../support/android-launcher';
+} from '@/test/support/android-launcher';
 import { PALETTES } from '@/constants/theme';
 import { updateSettings } from '@/lib/settings/settings';
 import { MINUTE_MS } from '@/lib/time';
@@ -16,7 +16,7 @@ import {
   flushPromises,
   launchApp,
   type TestPhoneOptions,
-} from '../support/test-phone';
+} from '@/test/support/test-phone';
 
 const createPhone = (options: TestPhoneOptions = {}) =>
   createTestPhone({ os: 'android', ...options });

@@ -102,7 +102,7 @@ test('a refused watch gives the reason and leads to the system settings', async 
   expect(phone.state.getState().openedUrls).toEqual([SYSTEM_SETTINGS_URL]);
 });
 
-test('Retry starts a refused watch once the obstacle is gone', async () => {
+test('Retry starts a refused watch once the blocker is removed', async () => {
   const { setPhoneState } = await renderFromLink(WATCH_WORK_LINK, { notifications: 'denied' });
   await setPhoneState({ notifications: 'granted' });
 
@@ -134,11 +134,14 @@ test.each([
   ['dockbell://station', 'This link is incomplete', 'See working links', '/widgets-and-voice'],
   ['dockbell://station?id=9999', 'Station not found', 'Search stations', '/search'],
   [buildStationLink('oslo', '79'), 'This station is in another city', 'Change city', '/cities'],
-])('%s explains the failure and leads on', async (link, title, buttonName, expectedPath) => {
-  const { view } = await renderFromLink(link);
-  expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+])(
+  '%s explains the failure and links to a recovery screen',
+  async (link, title, buttonName, expectedPath) => {
+    const { view } = await renderFromLink(link);
+    expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
 
-  await pressButton(buttonName);
+    await pressButton(buttonName);
 
-  expect(view.getPathname()).toBe(expectedPath);
-});
+    expect(view.getPathname()).toBe(expectedPath);
+  },
+);

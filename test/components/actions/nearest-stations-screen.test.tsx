@@ -36,11 +36,17 @@ test('speaks in the language of the app', async () => {
   ]);
 });
 
-test('Stop reading silences it, and Read aloud repeats it', async () => {
+test('Stop reading stops the speech', async () => {
   const { phone } = await renderFromLink(NEAREST_STATIONS_LINK);
 
   await pressButton('Stop reading');
+
   expect(getSpeechState(phone).isSpeaking).toBe(false);
+});
+
+test('Read aloud restarts stopped speech', async () => {
+  const { phone } = await renderFromLink(NEAREST_STATIONS_LINK);
+  await pressButton('Stop reading');
 
   await pressButton('Read aloud');
   expect(getSpeechState(phone).isSpeaking).toBe(true);

@@ -73,7 +73,7 @@ describe('with an active watch', () => {
     return () => [stores.network.getState().network, stores.arrival.getState().watch?.state];
   }
 
-  test('asks first, and changes nothing when the rider keeps the route', async () => {
+  test('requires confirmation, and changes nothing when the rider keeps the route', async () => {
     const getNetworkAndWatchState = await chooseParisDuringWatch();
     expect(screen.getByText(/cancels your monitored route to Work/)).toBeOnTheScreen();
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { pressMarker } from '@/test/support/map-queries';
-import { pressButton, pressElement, renderApp } from '@/test/support/render-app';
+import { pressButton, pressElement, pressTab, renderApp } from '@/test/support/render-app';
 
 const SYSTEM_APP = Platform.OS === 'ios' ? 'Apple Maps' : 'Google Maps';
 
@@ -15,7 +15,7 @@ describe('the chooser', () => {
 
   it('opens the chosen app in the chosen mode', async () => {
     const { phone } = await openChooser();
-    await pressElement(screen.getByRole('tab', { name: 'Cycling' }));
+    await pressTab('Cycling');
     await pressButton('Google Maps');
     expect(phone.state.getState().openedUrls).toEqual([
       expect.stringMatching(/google.*bicycling$/),

@@ -3,14 +3,12 @@ import { formatCoordinates } from '@/lib/geo/geo-point';
 import { buildSavedAddress } from '@/test/support/build-favorites';
 import { getPointFromCenter } from '@/test/support/build-station';
 import { openAddressesTab, openFavorites, renderFavorites } from '@/test/support/favorites-queries';
-import { pressButton } from '@/test/support/render-app';
+import { getButton, pressButton } from '@/test/support/render-app';
 
 /** 80 m beyond València, 284. */
 const HOME = buildSavedAddress('Home', getPointFromCenter(200, 40));
 /** 390 m beyond Girona, 68, which has no free dock, and outside the rider's alert radius. */
 const WORK = buildSavedAddress('Work', getPointFromCenter(700, 180));
-
-const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
 
 async function renderAddresses(options: Parameters<typeof renderFavorites>[0]) {
   const app = await renderFavorites(options);

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildFavoriteStation, buildSavedAddress } from '@/test/support/build-favorites';
 import { SAMPLE_STATIONS } from '@/test/support/build-station';
 import { openFavorites, renderFavorites, saveLabel } from '@/test/support/favorites-queries';
-import { pressButton, pressElement, settleApp } from '@/test/support/render-app';
+import { pressButton, pressElement, pressTab, settleApp } from '@/test/support/render-app';
 
 const LABELS = ['Home', 'Work', 'Pool'];
 
@@ -22,7 +22,7 @@ async function renderEditMode(tab: string) {
     ),
     addresses: LABELS.map((label) => buildSavedAddress(label)),
   });
-  await pressElement(screen.getByRole('tab', { name: tab }));
+  await pressTab(tab);
   await pressButton('Edit');
 }
 

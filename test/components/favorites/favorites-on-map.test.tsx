@@ -3,9 +3,7 @@ import { buildFavoriteStation, buildSavedAddress } from '@/test/support/build-fa
 import { getPointFromCenter, SAMPLE_STATIONS } from '@/test/support/build-station';
 import { renderFavorites, saveLabel } from '@/test/support/favorites-queries';
 import { listMarkers, longPressMap, pressMarker } from '@/test/support/map-queries';
-import { pressButton, settleApp } from '@/test/support/render-app';
-
-const getButton = (name: string) => screen.getByRole('button', { name });
+import { getButton, pressButton, settleApp } from '@/test/support/render-app';
 
 describe('the star in Station Sheet', () => {
   it('toggles with a haptic', async () => {

@@ -74,7 +74,7 @@ it.each([
 describe('closing', () => {
   beforeEach(() => openLabelSheet());
 
-  it('asks nothing when no text was typed', async () => {
+  it('needs no confirmation when no text was typed', async () => {
     await closeTopSheet();
 
     expect(screen.queryByLabelText('Label')).toBeNull();

@@ -7,7 +7,7 @@ import { buildFavoriteStation } from '@/test/support/build-favorites';
 import { buildStation, getPointFromCenter, SAMPLE_STATIONS } from '@/test/support/build-station';
 import { renderFavorites } from '@/test/support/favorites-queries';
 import { getMapCamera } from '@/test/support/map-queries';
-import { pressButton, settleApp } from '@/test/support/render-app';
+import { getButton, pressButton, settleApp } from '@/test/support/render-app';
 
 const findStation = (id: string): Station => SAMPLE_STATIONS.find((station) => station.id === id)!;
 const VALENCIA = findStation('218');
@@ -15,8 +15,6 @@ const FULL_STATION = findStation('25');
 const CLOSED_STATION = findStation('31');
 const MISSING_STATION = buildStation({ id: '900', name: 'Marina, 5', ...getPointFromCenter(600) });
 const FAVORITE = buildFavoriteStation(VALENCIA, { label: 'Gym' });
-
-const getRow = (name: string | RegExp) => screen.getByRole('button', { name });
 
 it('offers Map instead of Edit while there is no favorite', async () => {
   const { view } = await renderFavorites();
@@ -31,7 +29,7 @@ it('shows the label, the real name, the distance, the counts and the data age', 
   await renderFavorites({ favorites: [FAVORITE] });
 
   expect(
-    getRow('Gym, València, 284, 120 m, 7 mechanical bikes, 4 e-bikes, 13 free docks'),
+    getButton('Gym, València, 284, 120 m, 7 mechanical bikes, 4 e-bikes, 13 free docks'),
   ).toBeVisible();
   expect(screen.getByText('Updated just now')).toBeVisible();
 });
@@ -42,7 +40,7 @@ it('tags a closed station', async () => {
   expect(screen.getByText('Closed')).toBeVisible();
 });
 
-it('names the nearest station that has what the mode asks for', async () => {
+it('names the nearest station with a nonzero count for the mode', async () => {
   const { stores } = await renderFavorites({ favorites: [buildFavoriteStation(FULL_STATION)] });
   expect(screen.queryByText(/^Nearest/)).toBeNull();
 
@@ -58,7 +56,7 @@ it('updates the counts on pull to refresh', async () => {
 
   await act(screen.UNSAFE_getByType(RefreshControl).props.onRefresh);
 
-  expect(getRow(/^Gym, .*2 free docks$/)).toBeVisible();
+  expect(getButton(/^Gym, .*2 free docks$/)).toBeVisible();
 });
 
 it('centers the map on a tapped favorite and opens its sheet', async () => {
@@ -76,7 +74,7 @@ describe('a favorite that is not in the feed', () => {
   it('keeps its name and distance, and says that it is unavailable', async () => {
     await renderFavorites({ favorites });
 
-    expect(getRow('Marina, 5, 600 m, Unavailable')).toBeVisible();
+    expect(getButton('Marina, 5, 600 m, Unavailable')).toBeVisible();
   });
 
   it('recovers when the station returns', async () => {
@@ -86,7 +84,7 @@ describe('a favorite that is not in the feed', () => {
     phone.clock.shiftWallClock(DAY_MS);
     await advanceClock(MINUTE_MS);
 
-    expect(getRow(/^Marina, 5, .*13 free docks$/)).toBeVisible();
+    expect(getButton(/^Marina, 5, .*13 free docks$/)).toBeVisible();
   });
 
   it('can be removed from its sheet', async () => {
@@ -101,7 +99,7 @@ describe('a favorite that is not in the feed', () => {
   it('is not called unavailable before any feed has loaded', async () => {
     await renderFavorites({ favorites, isConnected: false });
 
-    expect(getRow(/^Marina, 5, .*No counts yet$/)).toBeVisible();
+    expect(getButton(/^Marina, 5, .*No counts yet$/)).toBeVisible();
     expect(screen.getByText('Connect to the internet to load the stations.')).toBeVisible();
   });
 });
@@ -117,7 +115,7 @@ describe('storage faults', () => {
     await setPhoneState({ storageFault: null });
     await pressButton('Retry');
 
-    expect(getRow(/^Gym/)).toBeVisible();
+    expect(getButton(/^Gym/)).toBeVisible();
   });
 
   it('says that a change has not been saved', async () => {

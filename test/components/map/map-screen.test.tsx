@@ -8,10 +8,8 @@ import {
   pressMarker,
   zoomMapTo,
 } from '@/test/support/map-queries';
-import { createPresetPhone, pressButton, pressElement, renderApp } from '@/test/support/render-app';
+import { createPresetPhone, pressButton, pressTab, renderApp } from '@/test/support/render-app';
 import { launchApp } from '@/test/support/test-phone';
-
-const selectMode = (name) => pressElement(screen.getByRole('tab', { name }));
 
 describe('the panel', () => {
   test('names the nearest bike with the walking time', async () => {
@@ -22,13 +20,13 @@ describe('the panel', () => {
     ).toBeOnTheScreen();
   });
 
-  test('skips a nearer station that has none of what the mode asks for', async () => {
+  test('skips a nearer station whose count for the mode is zero', async () => {
     const stations = SAMPLE_STATIONS.map((station) =>
       station.id === '218' ? { ...station, ebike: 0 } : station,
     );
     await renderApp({ stations });
 
-    await selectMode('E-bikes');
+    await pressTab('E-bikes');
 
     expect(
       screen.getByRole('button', { name: /^Nearest e-bike, Pau Claris, 114/ }),
@@ -44,7 +42,7 @@ describe('the panel', () => {
   test('says so when no station has a free dock', async () => {
     await renderApp({ stations: SAMPLE_STATIONS.map((station) => ({ ...station, docks: 0 })) });
 
-    await selectMode('Docks');
+    await pressTab('Docks');
 
     expect(screen.getByText('No free docks at any station')).toBeOnTheScreen();
   });
@@ -53,7 +51,7 @@ describe('the panel', () => {
 describe('the mode', () => {
   test('is kept across a restart', async () => {
     const { phone, view } = await renderApp();
-    await selectMode('Docks');
+    await pressTab('Docks');
     view.unmount();
 
     await renderApp({ phone });
@@ -156,7 +154,7 @@ test('a build without a map leads to List', async () => {
 test('a failed write is shown until a retry stores the change', async () => {
   const { setPhoneState } = await renderApp();
   await setPhoneState({ storageFault: 'write' });
-  await selectMode('Docks');
+  await pressTab('Docks');
   expect(screen.getByText('Changes not saved yet')).toBeOnTheScreen();
 
   await setPhoneState({ storageFault: null });

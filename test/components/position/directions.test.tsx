@@ -48,7 +48,7 @@ describe('List', () => {
     expect(getRotationDeg(within(getFirstRow()).getByTestId('direction-arrow'))).toBe(40);
   });
 
-  it('updates distances but not the order under a finger', async () => {
+  it('updates distances but not the order during a touch', async () => {
     const { setPhoneState } = await renderApp();
     await pressButton('List');
     fireEvent(screen.getByTestId('station-list'), 'touchStart');
@@ -56,7 +56,7 @@ describe('List', () => {
     expect(getFirstRow()).toHaveAccessibleName(/^València, 284, 410\sm/);
   });
 
-  it('reorders when the finger lifts', async () => {
+  it('reorders when the touch ends', async () => {
     const { setPhoneState } = await renderApp();
     await pressButton('List');
     fireEvent(screen.getByTestId('station-list'), 'touchStart');

@@ -112,10 +112,10 @@ describe('permission changed in the background', () => {
   it.each([
     ['granted', 'denied', 0],
     ['denied', 'granted', 1],
-  ] as const)('from %s to %s leaves %d dots', async (before, after, expectedCount) => {
-    const { setPhoneState } = await renderApp({ foreground: before });
+  ] as const)('from %s to %s leaves %d dots', async (initialStatus, nextStatus, expectedCount) => {
+    const { setPhoneState } = await renderApp({ foreground: initialStatus });
     await setPhoneState({ isAppActive: false });
-    await setPhoneState({ foreground: after });
+    await setPhoneState({ foreground: nextStatus });
     await setPhoneState({ isAppActive: true });
     expect(listMarkers('Your location')).toHaveLength(expectedCount);
   });

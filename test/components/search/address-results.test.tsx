@@ -18,7 +18,7 @@ test('shows a skeleton, then the address with its locality and distance', async 
   expect(screen.getByRole('button', { name: ROW_LABEL })).toBeVisible();
 });
 
-test('the search key requests addresses without a pause', async () => {
+test('the search key requests addresses without the debounce delay', async () => {
   await renderSearch();
   await typeQuery(QUERY);
   fireEvent(screen.getByRole('searchbox'), 'submitEditing');

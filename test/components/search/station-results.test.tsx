@@ -49,7 +49,7 @@ test('a lone digit offers the spelling that finds its station', async () => {
   expect(listStationRowLabels()).toEqual([expect.stringMatching(/^Pujades, 1/)]);
 });
 
-test('one letter asks for more', async () => {
+test('one letter shows the minimum length', async () => {
   await renderSearch();
   await typeQuery('b');
   expect(screen.getByText('Type at least 2 letters or numbers.')).toBeVisible();

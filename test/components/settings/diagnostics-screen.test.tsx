@@ -13,7 +13,7 @@ test('lists a failed refresh in plain words', async () => {
   expect(screen.getByText('Counts were unreadable')).toBeOnTheScreen();
 });
 
-test('Share hands over the log with the install id', async () => {
+test('Share sends the log with the install id', async () => {
   const { phone, stores } = await renderWithFailedRefresh();
 
   await pressButton('Share');

@@ -1,7 +1,13 @@
 import Slider from '@react-native-community/slider';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { SYSTEM_SETTINGS_URL } from '@/dev/stand-ins/stand-in-system';
-import { pressButton, pressElement, renderApp, settleApp } from '@/test/support/render-app';
+import {
+  pressButton,
+  pressElement,
+  pressTab,
+  renderApp,
+  settleApp,
+} from '@/test/support/render-app';
 import { launchApp } from '@/test/support/test-phone';
 
 const renderSettings = (options = {}) => renderApp({ initialUrl: '/settings', ...options });
@@ -39,7 +45,7 @@ test.each([
 test('the widget mode is stored', async () => {
   const { stores } = await renderSettings();
 
-  await pressElement(screen.getByRole('tab', { name: 'Docks' }));
+  await pressTab('Docks');
 
   expect(stores.settings.getState().value.widgetMode).toBe('docks');
 });

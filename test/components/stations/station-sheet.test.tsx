@@ -3,10 +3,10 @@ import { BackHandler } from 'react-native';
 import { DAY_MS } from '@/lib/time';
 import { buildStation, SAMPLE_STATIONS } from '@/test/support/build-station';
 import { pressMarker } from '@/test/support/map-queries';
-import { pressButton, pressElement, renderApp, settleApp } from '@/test/support/render-app';
+import { pressButton, pressTab, renderApp, settleApp } from '@/test/support/render-app';
 import { START_TIME } from '@/test/support/test-phone';
 
-async function openSheetOf(overrides) {
+async function openStationSheet(overrides) {
   const station = buildStation({ id: '500', name: 'Marina, 9', ...overrides });
   await renderApp({ stations: [station, ...SAMPLE_STATIONS] });
   await pressMarker(/^Marina, 9/);
@@ -33,13 +33,13 @@ test.each([
   ['Not renting', { isRenting: false }],
   ['No returns', { isReturning: false }],
 ])('tags a station as %s', async (expectedTag, flags) => {
-  await openSheetOf(flags);
+  await openStationSheet(flags);
 
   expect(screen.getByText(expectedTag)).toBeOnTheScreen();
 });
 
 test('leads from an empty station to the nearest one with a bike', async () => {
-  await openSheetOf({ mechanical: 0, ebike: 0 });
+  await openStationSheet({ mechanical: 0, ebike: 0 });
 
   await pressButton(/^Nearest bike, València, 284, 120 m from here/);
 
@@ -47,13 +47,13 @@ test('leads from an empty station to the nearest one with a bike', async () => {
 });
 
 test('omits a capacity that is lower than the counts', async () => {
-  await openSheetOf({ capacity: 3 });
+  await openStationSheet({ capacity: 3 });
 
   expect(screen.queryByText(/in all/)).toBeNull();
 });
 
 test('mentions a report that is over 24 hours old', async () => {
-  await openSheetOf({ lastReported: (START_TIME - 3 * DAY_MS) / 1000 });
+  await openStationSheet({ lastReported: (START_TIME - 3 * DAY_MS) / 1000 });
 
   expect(screen.getByText('This station last reported on Jan 8, 2027.')).toBeOnTheScreen();
 });
@@ -63,7 +63,7 @@ test.each([
   ['Docks', 'Cycling'],
 ])('in %s mode, Directions preselects %s', async (mode, expectedTravelMode) => {
   await renderApp();
-  await pressElement(screen.getByRole('tab', { name: mode }));
+  await pressTab(mode);
   await pressMarker(/^València, 284/);
 
   await pressButton('Directions');

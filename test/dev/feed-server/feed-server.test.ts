@@ -91,10 +91,13 @@ describe('generated stations', () => {
     expect(results).toMatchObject([{ reason: { httpStatus: 503 } }, { status: 'fulfilled' }]);
   });
 
-  test('are held back only for the client that asks for the slow fault', async () => {
+  test('are delayed only for the client that asks for the slow fault', async () => {
     const slowRequest = fetchSnapshot({ fault: 'slow' }).catch(() => null);
-    const winner = await Promise.race([slowRequest, fetchSnapshot().then(() => 'normal client')]);
-    expect(winner).toBe('normal client');
+    const firstResult = await Promise.race([
+      slowRequest,
+      fetchSnapshot().then(() => 'normal client'),
+    ]);
+    expect(firstResult).toBe('normal client');
   });
 
   test('are not served for an unknown network', async () => {

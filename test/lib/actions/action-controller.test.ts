@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 import { buildAddressLink, buildStationLink, LINK_PATHS } from '@/lib/actions/action-links';
 import { createAppStores } from '@/lib/create-app-stores';
-import { findNetworkById } from '@/lib/networks/find-networks';
 import { CAFE, PARIS_HOTEL, storeAddresses, WORK } from '@/test/support/action-phone';
 import { SAVED_ADDRESSES_KEY } from '@/test/support/build-favorites';
+import { PARIS } from '@/test/support/networks';
 import {
   createTestPhone,
   flushPromises,
@@ -34,7 +34,7 @@ function startApp(phone: TestPhone) {
 }
 
 /** The link starts the process, so it arrives before any storage read completes. */
-async function openCold(phone: TestPhone, link: string) {
+async function openLinkOnColdStart(phone: TestPhone, link: string) {
   phone.state.setState({ isAppActive: false });
   const app = startApp(phone);
   phone.actions.openLink(link);
@@ -42,7 +42,7 @@ async function openCold(phone: TestPhone, link: string) {
   return app;
 }
 
-async function openWarm(phone: TestPhone, link: string) {
+async function openLinkOnWarmStart(phone: TestPhone, link: string) {
   const app = startApp(phone);
   await flushPromises();
   phone.state.setState({ isAppActive: false });
@@ -52,21 +52,21 @@ async function openWarm(phone: TestPhone, link: string) {
 }
 
 describe.each([
-  ['cold', openCold],
-  ['warm', openWarm],
-])('from a %s start', (_, openApp) => {
+  ['cold', openLinkOnColdStart],
+  ['warm', openLinkOnWarmStart],
+])('from a %s start', (_, openLink) => {
   test.each([
     ['its id', CAFE.id],
     ['its label, ignoring case and accents', 'CAFE'],
   ])('shows stations near an address given by %s', async (_, address) => {
-    const app = await openApp(createPhone(), buildAddressLink('showStationsNear', address));
+    const app = await openLink(createPhone(), buildAddressLink('showStationsNear', address));
 
     expect(app.navigator.showList.mock.calls).toEqual([[CAFE]]);
   });
 
   test.each(['ios', 'android'] as const)('arms a watch without navigation on %s', async (os) => {
     const phone = createPhone({ os });
-    const app = await openApp(phone, WATCH_WORK_LINK);
+    const app = await openLink(phone, WATCH_WORK_LINK);
 
     expect(app.getWatch()).toMatchObject({
       state: 'armed',
@@ -78,13 +78,13 @@ describe.each([
   });
 
   test('confirms the watch with its radius', async () => {
-    const app = await openApp(createPhone(), WATCH_WORK_LINK);
+    const app = await openLink(createPhone(), WATCH_WORK_LINK);
 
     expect(app.toasts.getState().toast?.message).toBe('You’ll get an alert 400\u00a0m from Work.');
   });
 
   test('says so when the rider is already inside the radius', async () => {
-    const app = await openApp(createPhone(), buildAddressLink('startWatch', CAFE.id));
+    const app = await openLink(createPhone(), buildAddressLink('startWatch', CAFE.id));
 
     expect(app.toasts.getState().toast?.message).toBe('You’re already near Café.');
   });
@@ -97,20 +97,20 @@ describe.each([
     ['impreciseLocation', { isPrecise: false }],
     ['notificationsDenied', { notifications: 'denied' }],
   ])('refuses a watch with the reason %s', async (reason, options) => {
-    const app = await openApp(createPhone(options), WATCH_WORK_LINK);
+    const app = await openLink(createPhone(options), WATCH_WORK_LINK);
 
     expect(app.getFailure()).toMatchObject({ kind: 'watchRefused', label: 'Work', reason });
     expect(app.getWatch()).toBeNull();
   });
 
   test('shows the nearest stations', async () => {
-    const app = await openApp(createPhone(), 'dockbell://nearest-stations');
+    const app = await openLink(createPhone(), 'dockbell://nearest-stations');
 
     expect(app.navigator.showNearestStations).toHaveBeenCalledTimes(1);
   });
 
   test('selects a station on Map', async () => {
-    const app = await openApp(createPhone(), buildStationLink('barcelona', '79'));
+    const app = await openLink(createPhone(), buildStationLink('barcelona', '79'));
 
     expect(app.map.getState().selection).toEqual({ kind: 'station', stationId: '79' });
     expect(app.navigator.showMap).toHaveBeenCalledTimes(1);
@@ -120,7 +120,7 @@ describe.each([
     const phone = createPhone();
     await launchApp(phone);
     phone.state.setState({ isConnected: false });
-    const app = await openApp(phone, buildStationLink('barcelona', '79'));
+    const app = await openLink(phone, buildStationLink('barcelona', '79'));
 
     expect(app.map.getState().selection).toEqual({ kind: 'station', stationId: '79' });
   });
@@ -135,7 +135,7 @@ describe.each([
     ['stationsUnavailable', buildStationLink('barcelona', '79'), { isConnected: false }],
     ['malformed', 'dockbell://notify-approaching?lat=41.4&lon=2.1', {}],
   ])('fails with %s for %s', async (kind, link, options) => {
-    const app = await openApp(createPhone(options), link);
+    const app = await openLink(createPhone(options), link);
 
     expect(app.getFailure()).toMatchObject({ kind, link });
     expect(app.getWatch()).toBeNull();
@@ -143,22 +143,22 @@ describe.each([
   });
 
   test('shows the not-found screen for an unknown path', async () => {
-    const app = await openApp(createPhone(), 'dockbell://settings');
+    const app = await openLink(createPhone(), 'dockbell://settings');
 
     expect(app.navigator.showNotFound).toHaveBeenCalledTimes(1);
   });
 
   test('looks addresses up in the selected network', async () => {
     const phone = createPhone();
-    (await launchApp(phone)).network.selectNetwork(findNetworkById('paris')!);
+    (await launchApp(phone)).network.selectNetwork(PARIS);
     await flushPromises();
-    const app = await openApp(phone, buildAddressLink('showStationsNear', 'Hotel'));
+    const app = await openLink(phone, buildAddressLink('showStationsNear', 'Hotel'));
 
     expect(app.navigator.showList.mock.calls).toEqual([[PARIS_HOTEL]]);
   });
 });
 
-test('holds a link until the app is active', async () => {
+test('defers a link until the app is active', async () => {
   const phone = createPhone({ isAppActive: false });
   const app = startApp(phone);
 
@@ -173,7 +173,7 @@ test('holds a link until the app is active', async () => {
 
 test('does not repeat a link on the next activation', async () => {
   const phone = createPhone();
-  const app = await openWarm(phone, 'dockbell://nearest-stations');
+  const app = await openLinkOnWarmStart(phone, 'dockbell://nearest-stations');
 
   phone.state.setState({ isAppActive: false });
   phone.state.setState({ isAppActive: true });
@@ -185,7 +185,7 @@ test('does not repeat a link on the next activation', async () => {
 test('a slow link does not override a later one', async () => {
   const phone = createPhone();
   phone.feed.setFault('slow');
-  const app = await openCold(phone, buildStationLink('barcelona', '79'));
+  const app = await openLinkOnColdStart(phone, buildStationLink('barcelona', '79'));
 
   phone.actions.openLink('dockbell://nearest-stations');
   phone.feed.setFault(null);

@@ -61,7 +61,7 @@ test.each([
   'https://example.com/nearest-stations',
   'other://nearest-stations',
   '',
-])('does not know %j', (link) => {
+])('classifies %j as an unknown path', (link) => {
   expect(parseLink(link)).toEqual({ kind: 'unknownPath' });
 });
 

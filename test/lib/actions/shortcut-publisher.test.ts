@@ -1,9 +1,9 @@
 import { buildAddressLink } from '@/lib/actions/action-links';
 import { createAppStores } from '@/lib/create-app-stores';
-import { findNetworkById } from '@/lib/networks/find-networks';
 import { updateSettings } from '@/lib/settings/settings';
 import { CAFE, storeAddresses, WORK } from '@/test/support/action-phone';
 import { getPointFromCenter } from '@/test/support/build-station';
+import { PARIS } from '@/test/support/networks';
 import {
   createTestPhone,
   flushPromises,
@@ -46,7 +46,7 @@ describe('App Intent entities', () => {
   test('follow the selected network', async () => {
     const { phone, stores } = await launchWithAddresses({ os: 'ios' });
 
-    stores.network.selectNetwork(findNetworkById('paris')!);
+    stores.network.selectNetwork(PARIS);
     await flushPromises();
 
     expect(listLabels(phone)).toEqual(['Hotel']);

@@ -2,10 +2,10 @@ import * as fc from 'fast-check';
 import { DISTRICT_ZOOM, STREET_ZOOM } from '@/lib/camera/camera-geometry';
 import { FOLLOW_INTERVAL_MS } from '@/lib/camera/camera-store';
 import { getDistanceM, type GeoPoint } from '@/lib/geo/geo-point';
-import { findNetworkById } from '@/lib/networks/find-networks';
 import { SECOND_MS } from '@/lib/time';
 import { CITY_CENTER, getPointFromCenter } from '@/test/support/build-station';
 import { launchWithSensors } from '@/test/support/launch-with-sensors';
+import { PARIS } from '@/test/support/networks';
 import type { TestPhoneOptions } from '@/test/support/test-phone';
 
 const FRAME = { width: 390, height: 760, topInset: 0, bottomInset: 0 };
@@ -60,9 +60,8 @@ describe('initial view', () => {
 
   it('moves to the center of a newly selected network', async () => {
     const { network, expectCenter } = await launchMap();
-    const paris = findNetworkById('paris')!;
-    network.selectNetwork(paris);
-    expectCenter(paris.center);
+    network.selectNetwork(PARIS);
+    expectCenter(PARIS.center);
   });
 });
 
@@ -180,7 +179,7 @@ describe('focus requests', () => {
     expect(getCamera().center.lat).toBeLessThan(OTHER_POINT.lat);
   });
 
-  it('stays in place when the sheet closes', async () => {
+  it('does not move when the sheet closes', async () => {
     const { camera, map, getCamera } = await launchMap();
     camera.setFrame({ ...FRAME, bottomInset: 400 });
     map.selectPoint(OTHER_POINT);

@@ -6,7 +6,7 @@ const NO_BIKES = { mechanical: 0, ebike: 0 };
 const CLOSED = { ...NO_BIKES, docks: 0, isRenting: false, isReturning: false };
 
 /** Builds stations "1", "2" and so on, 100 m apart, and returns the result as [reason, id]. */
-function findAmong(...overrides: Partial<Station>[]) {
+function findReasonsAndIds(...overrides: Partial<Station>[]) {
   const stations = overrides.map((fields, index) =>
     buildStation({ id: `${index + 1}`, ...getPointFromCenter(100 * (index + 1)), ...fields }),
   );
@@ -17,31 +17,31 @@ function findAmong(...overrides: Partial<Station>[]) {
 }
 
 it('returns only the nearest station when it has a bike and a dock', () => {
-  expect(findAmong({}, {})).toEqual([['open', '1']]);
+  expect(findReasonsAndIds({}, {})).toEqual([['open', '1']]);
 });
 
 it('skips a closed station', () => {
-  expect(findAmong(CLOSED, {})).toEqual([['open', '2']]);
+  expect(findReasonsAndIds(CLOSED, {})).toEqual([['open', '2']]);
 });
 
 it('adds the nearest station with a bike', () => {
-  expect(findAmong(NO_BIKES, NO_BIKES, { mechanical: 0, ebike: 1 })).toEqual([
+  expect(findReasonsAndIds(NO_BIKES, NO_BIKES, { mechanical: 0, ebike: 1 })).toEqual([
     ['open', '1'],
     ['bikes', '3'],
   ]);
 });
 
 it('adds the nearest station with a free dock', () => {
-  expect(findAmong({ docks: 0 }, {})).toEqual([
+  expect(findReasonsAndIds({ docks: 0 }, {})).toEqual([
     ['open', '1'],
     ['docks', '2'],
   ]);
 });
 
 it('adds nothing when no station has what the nearest one lacks', () => {
-  expect(findAmong({ docks: 0 }, { docks: 0 })).toEqual([['open', '1']]);
+  expect(findReasonsAndIds({ docks: 0 }, { docks: 0 })).toEqual([['open', '1']]);
 });
 
 it('returns nothing when every station is closed', () => {
-  expect(findAmong(CLOSED)).toEqual([]);
+  expect(findReasonsAndIds(CLOSED)).toEqual([]);
 });

@@ -84,7 +84,7 @@ describe('makeLabelUnique', () => {
     expect(makeLabelUnique('Home', ['home', 'Home 2'])).toBe('Home 3');
   });
 
-  it('shortens a label to make room for the number', () => {
+  it('truncates a label so that the number fits', () => {
     const label = 'a'.repeat(40);
 
     expect(makeLabelUnique(label, [label])).toBe(`${'a'.repeat(38)} 2`);

@@ -1,5 +1,4 @@
 import { createAppStores, type AppStores } from '@/lib/create-app-stores';
-import { findNetworkById } from '@/lib/networks/find-networks';
 import { MINUTE_MS } from '@/lib/time';
 import {
   buildSavedAddress,
@@ -7,6 +6,7 @@ import {
   SAVED_ADDRESSES_KEY,
 } from '@/test/support/build-favorites';
 import { CITY_CENTER, getPointFromCenter } from '@/test/support/build-station';
+import { MADRID } from '@/test/support/networks';
 import {
   createTestPhone,
   flushPromises,
@@ -72,10 +72,9 @@ describe('labels', () => {
 
   it('accepts the same label in another city', async () => {
     const { app, store } = await launchWithAddresses();
-    const madrid = findNetworkById('madrid')!;
-    app.network.selectNetwork(madrid);
+    app.network.selectNetwork(MADRID);
 
-    store.addAddress(madrid.center, ADDRESS, 'Home');
+    store.addAddress(MADRID.center, ADDRESS, 'Home');
 
     expect(getAddresses(app)).toMatchObject([{ networkId: 'madrid', label: 'Home' }]);
   });
@@ -186,7 +185,7 @@ describe('filling in the address text', () => {
     expect(store.findByLabel('Pool')?.formatted).toBe(CENTER_ADDRESS_TITLE);
   });
 
-  it('does not bring back an address that was removed during its request', async () => {
+  it('does not restore an address that was removed during its request', async () => {
     const { phone, store } = await saveWithoutText({ geocoderFault: 'slow' });
 
     store.removeAddress(store.findByLabel('Pool')!.id);

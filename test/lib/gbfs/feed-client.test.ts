@@ -59,17 +59,17 @@ function createClient() {
     },
   });
 
-  async function fetchAfter(delayMs: number, isStatusOnly = false) {
+  async function fetchAfterDelay(delayMs: number, isStatusOnly = false) {
     now += delayMs;
     const { stations } = await client.fetchSnapshot(isStatusOnly);
     return { stations, paths: requestedPaths.splice(0).sort() };
   }
-  return { responses, onRecoveredError, fetchAfter };
+  return { responses, onRecoveredError, fetchAfterDelay };
 }
 
 async function createWarmClient() {
   const client = createClient();
-  await client.fetchAfter(0);
+  await client.fetchAfterDelay(0);
   return client;
 }
 
@@ -77,39 +77,39 @@ const ALL_PATHS = ['gbfs', 'information', 'status', 'types'];
 
 describe('cached files', () => {
   test('the first refresh requests each file once', async () => {
-    expect((await createClient().fetchAfter(0)).paths).toEqual(ALL_PATHS);
+    expect((await createClient().fetchAfterDelay(0)).paths).toEqual(ALL_PATHS);
   });
 
   test('only status is requested for 24 hours', async () => {
-    const { fetchAfter } = await createWarmClient();
-    expect((await fetchAfter(DAY_MS - 1)).paths).toEqual(['status']);
+    const { fetchAfterDelay } = await createWarmClient();
+    expect((await fetchAfterDelay(DAY_MS - 1)).paths).toEqual(['status']);
   });
 
   test('every file is requested after 24 hours', async () => {
-    const { fetchAfter } = await createWarmClient();
-    expect((await fetchAfter(DAY_MS)).paths).toEqual(ALL_PATHS);
+    const { fetchAfterDelay } = await createWarmClient();
+    expect((await fetchAfterDelay(DAY_MS)).paths).toEqual(ALL_PATHS);
   });
 
   test('every file is requested after the clock was set back', async () => {
-    const { fetchAfter } = await createWarmClient();
-    expect((await fetchAfter(-HOUR_MS)).paths).toEqual(ALL_PATHS);
+    const { fetchAfterDelay } = await createWarmClient();
+    expect((await fetchAfterDelay(-HOUR_MS)).paths).toEqual(ALL_PATHS);
   });
 
   test('a status-only refresh skips files that are due', async () => {
-    const { fetchAfter } = await createWarmClient();
-    expect((await fetchAfter(2 * DAY_MS, true)).paths).toEqual(['status']);
+    const { fetchAfterDelay } = await createWarmClient();
+    expect((await fetchAfterDelay(2 * DAY_MS, true)).paths).toEqual(['status']);
   });
 
   test('a status-only refresh fetches files that are not cached', async () => {
-    expect((await createClient().fetchAfter(0, true)).paths).toEqual(ALL_PATHS);
+    expect((await createClient().fetchAfterDelay(0, true)).paths).toEqual(ALL_PATHS);
   });
 
   test('information that fails when due is taken from the cache and requested again', async () => {
-    const { responses, fetchAfter } = await createWarmClient();
+    const { responses, fetchAfterDelay } = await createWarmClient();
     responses.information = 500;
 
-    expect((await fetchAfter(DAY_MS)).stations).toHaveLength(1);
-    expect((await fetchAfter(MINUTE_MS)).paths).toEqual(['information', 'status']);
+    expect((await fetchAfterDelay(DAY_MS)).stations).toHaveLength(1);
+    expect((await fetchAfterDelay(MINUTE_MS)).paths).toEqual(['information', 'status']);
   });
 });
 
@@ -119,76 +119,78 @@ describe('failures', () => {
     ['information', 'station_information.json'],
     ['status', 'station_status.json'],
   ])('an HTTP error of %s fails the first refresh', async (path, fileName) => {
-    const { responses, fetchAfter } = createClient();
+    const { responses, fetchAfterDelay } = createClient();
     responses[path] = 503;
-    await expect(fetchAfter(0)).rejects.toThrow(`${fileName}: HTTP status 503`);
+    await expect(fetchAfterDelay(0)).rejects.toThrow(`${fileName}: HTTP status 503`);
   });
 
   test('a 404 leads to a new discovery and to the new URL', async () => {
-    const { responses, fetchAfter } = await createWarmClient();
+    const { responses, fetchAfterDelay } = await createWarmClient();
     Object.assign(responses, { status: 404, moved: encodeStatus('1') });
     responses.gbfs = encodeDiscovery('moved');
 
-    expect((await fetchAfter(MINUTE_MS)).paths).toEqual(['gbfs', 'moved', 'status']);
-    expect((await fetchAfter(MINUTE_MS)).paths).toEqual(['moved']);
+    expect((await fetchAfterDelay(MINUTE_MS)).paths).toEqual(['gbfs', 'moved', 'status']);
+    expect((await fetchAfterDelay(MINUTE_MS)).paths).toEqual(['moved']);
   });
 
   test('a 404 fails the refresh when discovery lists the same URL', async () => {
-    const { responses, fetchAfter } = await createWarmClient();
+    const { responses, fetchAfterDelay } = await createWarmClient();
     responses.status = 404;
-    await expect(fetchAfter(MINUTE_MS)).rejects.toThrow('station_status.json: HTTP status 404');
+    await expect(fetchAfterDelay(MINUTE_MS)).rejects.toThrow(
+      'station_status.json: HTTP status 404',
+    );
   });
 });
 
 describe('failing vehicle types', () => {
   test('the cached copy stays in use', async () => {
-    const { responses, fetchAfter } = await createWarmClient();
+    const { responses, fetchAfterDelay } = await createWarmClient();
     responses.types = 500;
-    expect((await fetchAfter(DAY_MS)).stations).toMatchObject([{ mechanical: 0, ebike: 5 }]);
+    expect((await fetchAfterDelay(DAY_MS)).stations).toMatchObject([{ mechanical: 0, ebike: 5 }]);
   });
 
   test('without a cached copy the total is used and the failure is reported', async () => {
-    const { responses, onRecoveredError, fetchAfter } = createClient();
+    const { responses, onRecoveredError, fetchAfterDelay } = createClient();
     responses.types = 'not JSON';
 
-    expect((await fetchAfter(0)).stations).toMatchObject([{ mechanical: 5, ebike: 0 }]);
+    expect((await fetchAfterDelay(0)).stations).toMatchObject([{ mechanical: 5, ebike: 0 }]);
     expect(onRecoveredError.mock.calls).toMatchObject([[{ file: 'vehicle_types' }]]);
   });
 
   test('without a cached copy the next refresh requests them again', async () => {
-    const { responses, fetchAfter } = createClient();
+    const { responses, fetchAfterDelay } = createClient();
     responses.types = 500;
-    await fetchAfter(0);
+    await fetchAfterDelay(0);
     responses.types = VEHICLE_TYPES_BODY;
 
-    expect((await fetchAfter(MINUTE_MS)).stations).toMatchObject([{ ebike: 5 }]);
+    expect((await fetchAfterDelay(MINUTE_MS)).stations).toMatchObject([{ ebike: 5 }]);
   });
 });
 
 describe('status with an id that information lacks', () => {
   test('refreshes information early and includes the new station', async () => {
-    const { responses, fetchAfter } = await createWarmClient();
+    const { responses, fetchAfterDelay } = await createWarmClient();
     responses.status = encodeStatus('1', '2');
     responses.information = encodeInformation('1', '2');
 
-    expect((await fetchAfter(HOUR_MS)).stations).toMatchObject([{ id: '1' }, { id: '2' }]);
+    expect((await fetchAfterDelay(HOUR_MS)).stations).toMatchObject([{ id: '1' }, { id: '2' }]);
   });
 
   test.each([
     ['still lacks the id', encodeInformation('1')],
     ['fails', 500],
   ])('requests information once an hour when it %s', async (_title, information) => {
-    const { responses, fetchAfter } = await createWarmClient();
+    const { responses, fetchAfterDelay } = await createWarmClient();
     Object.assign(responses, { information, status: encodeStatus('1', '2') });
 
-    expect((await fetchAfter(HOUR_MS)).paths).toEqual(['information', 'status']);
-    expect((await fetchAfter(HOUR_MS - 1)).paths).toEqual(['status']);
-    expect((await fetchAfter(1)).paths).toEqual(['information', 'status']);
+    expect((await fetchAfterDelay(HOUR_MS)).paths).toEqual(['information', 'status']);
+    expect((await fetchAfterDelay(HOUR_MS - 1)).paths).toEqual(['status']);
+    expect((await fetchAfterDelay(1)).paths).toEqual(['information', 'status']);
   });
 
   test('does not delay a status-only refresh', async () => {
-    const { responses, fetchAfter } = await createWarmClient();
+    const { responses, fetchAfterDelay } = await createWarmClient();
     responses.status = encodeStatus('1', '2');
-    expect((await fetchAfter(HOUR_MS, true)).paths).toEqual(['status']);
+    expect((await fetchAfterDelay(HOUR_MS, true)).paths).toEqual(['status']);
   });
 });

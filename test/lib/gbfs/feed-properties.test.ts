@@ -107,7 +107,7 @@ test('arbitrary field values give a named station with valid counts', () => {
   fc.assert(property, RUN_OPTIONS);
 });
 
-test('whatever the parsers produce is read back whole from the cache', () => {
+test('any parser output round-trips through the cache', () => {
   const property = fc.property(arbitraryStations, (stations) => {
     expect(decodeRecord(SNAPSHOT_RECORD, encodeSnapshot(stations))?.value?.stations).toEqual(
       stations,

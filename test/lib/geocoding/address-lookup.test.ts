@@ -27,7 +27,7 @@ describe('searchAddresses', () => {
 
   test.each(NETWORKS)('finds an address again by its title in $city', async (network) => {
     const { stores, lookup, searchTitles } = await launchLookup();
-    await stores.network.selectNetwork(network);
+    stores.network.selectNetwork(network);
     const address = await lookup.findAddress(offsetPoint(network.center, 200, 90));
     expect(await searchTitles(address!.title)).toEqual([address!.title]);
   });

@@ -10,7 +10,7 @@ import {
 } from '@/test/support/test-phone';
 
 /** Starts a new process and delivers one fix at `point`. */
-async function launchAt(phone: TestPhone, point: GeoPoint | null) {
+async function launchAtPoint(phone: TestPhone, point: GeoPoint | null) {
   phone.killProcess();
   phone.state.setState({ riderPoint: point });
   const { network, position } = await launchApp(phone);
@@ -24,13 +24,13 @@ async function launchAt(phone: TestPhone, point: GeoPoint | null) {
 
 async function createBarcelonaPhone() {
   const phone = createTestPhone();
-  await launchAt(phone, DEFAULT_NETWORK.center);
+  await launchAtPoint(phone, DEFAULT_NETWORK.center);
   return phone;
 }
 
 describe('first position', () => {
   test('selects the network whose center is within 50 km, without a prompt', async () => {
-    const network = await launchAt(createTestPhone(), offsetPoint(PARIS.center, 49_000, 0));
+    const network = await launchAtPoint(createTestPhone(), offsetPoint(PARIS.center, 49_000, 0));
     expect(network.getState()).toEqual({
       network: PARIS,
       isLoaded: true,
@@ -40,7 +40,7 @@ describe('first position', () => {
   });
 
   test('selects Barcelona when every center is farther', async () => {
-    const network = await launchAt(createTestPhone(), offsetPoint(PARIS.center, 51_000, 0));
+    const network = await launchAtPoint(createTestPhone(), offsetPoint(PARIS.center, 51_000, 0));
     expect(network.getState()).toMatchObject({
       network: DEFAULT_NETWORK,
       hasDefaultCityNotice: false,
@@ -57,12 +57,12 @@ describe('first position', () => {
       courseDeg: null,
       timestamp,
     });
-    await launchAt(phone, null);
-    expect((await launchAt(phone, OSLO.center)).getState().network).toBe(OSLO);
+    await launchAtPoint(phone, null);
+    expect((await launchAtPoint(phone, OSLO.center)).getState().network).toBe(OSLO);
   });
 
   test('is awaited with a notice', async () => {
-    const network = await launchAt(createTestPhone(), null);
+    const network = await launchAtPoint(createTestPhone(), null);
     expect(network.getState()).toMatchObject({
       network: DEFAULT_NETWORK,
       hasDefaultCityNotice: true,
@@ -71,24 +71,24 @@ describe('first position', () => {
 
   test('still selects the network when it arrives in a later run', async () => {
     const phone = createTestPhone();
-    (await launchAt(phone, null)).dismissNotice();
+    (await launchAtPoint(phone, null)).dismissNotice();
     await flushPromises();
 
-    expect((await launchAt(phone, OSLO.center)).getState().network).toBe(OSLO);
+    expect((await launchAtPoint(phone, OSLO.center)).getState().network).toBe(OSLO);
   });
 
   test('does not replace a city that the rider chose', async () => {
     const phone = createTestPhone();
-    (await launchAt(phone, null)).selectNetwork(OSLO);
+    (await launchAtPoint(phone, null)).selectNetwork(OSLO);
     await flushPromises();
 
-    expect((await launchAt(phone, PARIS.center)).getState().network).toBe(OSLO);
+    expect((await launchAtPoint(phone, PARIS.center)).getState().network).toBe(OSLO);
   });
 
   test('does not replace a stored choice that cannot be read yet', async () => {
     const phone = await createBarcelonaPhone();
     phone.state.setState({ storageFault: 'read' });
-    const network = await launchAt(phone, PARIS.center);
+    const network = await launchAtPoint(phone, PARIS.center);
     phone.state.setState({ storageFault: null });
     await network.load();
 
@@ -99,9 +99,9 @@ describe('first position', () => {
 describe('later runs', () => {
   test('keep the selection without a position, and show no notice', async () => {
     const phone = createTestPhone();
-    await launchAt(phone, PARIS.center);
+    await launchAtPoint(phone, PARIS.center);
 
-    const network = await launchAt(phone, null);
+    const network = await launchAtPoint(phone, null);
     expect(network.getState()).toEqual({
       network: PARIS,
       isLoaded: true,
@@ -111,46 +111,46 @@ describe('later runs', () => {
   });
 
   test('offer another city instead of switching to it', async () => {
-    const network = await launchAt(await createBarcelonaPhone(), PARIS.center);
+    const network = await launchAtPoint(await createBarcelonaPhone(), PARIS.center);
     expect(network.getState()).toMatchObject({ network: DEFAULT_NETWORK, offeredNetwork: PARIS });
   });
 
   test('offer a city even when the first position was far from every network', async () => {
     const phone = createTestPhone();
-    await launchAt(phone, UNCOVERED_POINT);
+    await launchAtPoint(phone, UNCOVERED_POINT);
 
-    const network = await launchAt(phone, PARIS.center);
+    const network = await launchAtPoint(phone, PARIS.center);
     expect(network.getState()).toMatchObject({ network: DEFAULT_NETWORK, offeredNetwork: PARIS });
   });
 
   test('offer each city once', async () => {
     const phone = await createBarcelonaPhone();
-    await launchAt(phone, PARIS.center);
+    await launchAtPoint(phone, PARIS.center);
 
-    expect((await launchAt(phone, PARIS.center)).getState().offeredNetwork).toBeNull();
-    expect((await launchAt(phone, OSLO.center)).getState().offeredNetwork).toBe(OSLO);
+    expect((await launchAtPoint(phone, PARIS.center)).getState().offeredNetwork).toBeNull();
+    expect((await launchAtPoint(phone, OSLO.center)).getState().offeredNetwork).toBe(OSLO);
   });
 
   test('keep the offer for the foreground when the position arrives in the background', async () => {
     const phone = await createBarcelonaPhone();
     phone.state.setState({ isAppActive: false });
-    await launchAt(phone, PARIS.center);
+    await launchAtPoint(phone, PARIS.center);
     phone.state.setState({ isAppActive: true });
 
-    expect((await launchAt(phone, PARIS.center)).getState().offeredNetwork).toBe(PARIS);
+    expect((await launchAtPoint(phone, PARIS.center)).getState().offeredNetwork).toBe(PARIS);
   });
 
   test('offer the home city again after an accepted offer', async () => {
     const phone = await createBarcelonaPhone();
-    (await launchAt(phone, PARIS.center)).selectNetwork(PARIS);
+    (await launchAtPoint(phone, PARIS.center)).selectNetwork(PARIS);
     await flushPromises();
 
-    const network = await launchAt(phone, DEFAULT_NETWORK.center);
+    const network = await launchAtPoint(phone, DEFAULT_NETWORK.center);
     expect(network.getState()).toMatchObject({ network: PARIS, offeredNetwork: DEFAULT_NETWORK });
   });
 
   test('do not offer the city that the rider is in and has just deselected', async () => {
-    const network = await launchAt(createTestPhone(), DEFAULT_NETWORK.center);
+    const network = await launchAtPoint(createTestPhone(), DEFAULT_NETWORK.center);
     network.selectNetwork(OSLO);
     expect(network.getState()).toEqual({
       network: OSLO,
@@ -162,15 +162,15 @@ describe('later runs', () => {
 
   test('do not repeat a dismissed notice', async () => {
     const phone = createTestPhone();
-    (await launchAt(phone, null)).dismissNotice();
+    (await launchAtPoint(phone, null)).dismissNotice();
     await flushPromises();
 
-    expect((await launchAt(phone, null)).getState().hasDefaultCityNotice).toBe(false);
+    expect((await launchAtPoint(phone, null)).getState().hasDefaultCityNotice).toBe(false);
   });
 
   test('fall back to Barcelona when the stored network is no longer bundled', async () => {
     const phone = createTestPhone();
     phone.storage.items.set('network', JSON.stringify({ version: 1, data: { networkId: 'gone' } }));
-    expect((await launchAt(phone, null)).getState().network).toBe(DEFAULT_NETWORK);
+    expect((await launchAtPoint(phone, null)).getState().network).toBe(DEFAULT_NETWORK);
   });
 });

@@ -94,7 +94,7 @@ test('each city keeps its own favorite stations and saved addresses', async () =
   expect(savedAddresses.getState().addresses).toMatchObject([{ label: 'Home' }]);
 });
 
-test('data stored before any city was selected opens whole as that of Barcelona', async () => {
+test('data stored before any city was selected loads as that of Barcelona', async () => {
   const { phone, favoriteStations } = await launchInBarcelona();
   favoriteStations.addFavorite(SAMPLE_STATIONS[0]!);
   await flushPromises();

@@ -50,7 +50,7 @@ describe('a running watch', () => {
     expect(listNoticeKinds(phone)).toEqual(['suggestion']);
   });
 
-  test('does not judge docks by the stations of the default network', async () => {
+  test('does not check docks against the stations of the default network', async () => {
     const { phone } = await relaunchDuringWatch();
     phone.feed.setStations(SAMPLE_STATIONS);
     phone.state.setState({ riderPoint: DESTINATION });

@@ -21,7 +21,7 @@ test.each([199, 1001, 400.5, '600', null])(
   },
 );
 
-test('valid settings are read whole', () => {
+test('valid settings are parsed as complete', () => {
   const settings = { ...SETTINGS_RECORD.defaultValue, alertRadiusM: 1000, language: 'ca' };
 
   expect(SETTINGS_RECORD.parseData(settings)).toEqual({ value: settings, isComplete: true });

@@ -3,7 +3,7 @@ import { decodeRecord } from '@/lib/storage/record-definition';
 import storedData from '@/test/fixtures/stored-data-v1.json';
 import { createTestPhone, flushPromises } from '@/test/support/test-phone';
 
-// The fixture is what released builds have written. A format change adds a migration and a new
+// The fixture holds format version 1 of every record. A format change adds a migration and a new
 // fixture, and leaves this one as it is.
 
 jest.mock('@/lib/storage/record-definition', () => {

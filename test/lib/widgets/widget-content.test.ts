@@ -1,13 +1,14 @@
 import { DAY_MS, MINUTE_MS } from '@/lib/time';
 import { buildWidgetContent } from '@/lib/widgets/widget-content';
 import type { WidgetSnapshot } from '@/lib/widgets/widget-snapshot';
-import { buildStation, CITY_CENTER, getPointFromCenter } from '../../support/build-station';
-import { buildWidgetSnapshot, SNAPSHOT_TIME } from '../../support/build-widget-snapshot';
+import { START_TIME } from '@/test/support/test-phone';
+import { buildStation, CITY_CENTER, getPointFromCenter } from '@/test/support/build-station';
+import { buildWidgetSnapshot } from '@/test/support/build-widget-snapshot';
 
 const buildContent = (snapshot: WidgetSnapshot, elapsedMs = 0) =>
-  buildWidgetContent(snapshot, SNAPSHOT_TIME + elapsedMs);
+  buildWidgetContent(snapshot, START_TIME + elapsedMs);
 
-const COARSE_POSITION = { ...CITY_CENTER, accuracyM: 2000, timestamp: SNAPSHOT_TIME };
+const COARSE_POSITION = { ...CITY_CENTER, accuracyM: 2000, timestamp: START_TIME };
 
 describe('rows', () => {
   test.each([
@@ -111,7 +112,7 @@ describe('messages', () => {
   });
 
   test('a rider in another city is told which city is selected', () => {
-    const position = { ...getPointFromCenter(90_000), accuracyM: 12, timestamp: SNAPSHOT_TIME };
+    const position = { ...getPointFromCenter(90_000), accuracyM: 12, timestamp: START_TIME };
 
     const { spokenText } = buildContent(buildWidgetSnapshot({ position }));
 

@@ -1,8 +1,8 @@
-import { findNetworkById } from '@/lib/networks/find-networks';
 import { updateSettings } from '@/lib/settings/settings';
 import { MINUTE_MS } from '@/lib/time';
 import { LOCATE_TIMEOUT_MS } from '@/lib/widgets/widget-position';
-import { CITY_CENTER, getPointFromCenter, SAMPLE_STATIONS } from '../../support/build-station';
+import { OSLO } from '@/test/support/networks';
+import { CITY_CENTER, getPointFromCenter, SAMPLE_STATIONS } from '@/test/support/build-station';
 import {
   createTestPhone,
   flushPromises,
@@ -10,7 +10,7 @@ import {
   START_TIME,
   type TestPhone,
   type TestPhoneOptions,
-} from '../../support/test-phone';
+} from '@/test/support/test-phone';
 
 async function launchPhone(options: TestPhoneOptions = {}) {
   const phone = createTestPhone(options);
@@ -55,7 +55,7 @@ describe('publication', () => {
     const { phone, stores } = await launchPhone();
     phone.feed.setFault('slow');
 
-    stores.network.selectNetwork(findNetworkById('oslo')!);
+    stores.network.selectNetwork(OSLO);
 
     expect(await getPublishedSnapshot(phone)).toMatchObject({ networkId: 'oslo', data: null });
   });
