@@ -34,6 +34,7 @@ module.exports = defineConfig([
             forbidImports(['components', 'hooks', 'lib', 'constants', 'platform'], ['app']),
             forbidImports(['hooks', 'lib', 'constants', 'platform'], ['components']),
             forbidImports(['lib', 'constants', 'platform'], ['hooks']),
+            forbidImports(['lib', 'constants'], ['widgets']),
             forbidImports(['constants'], ['lib']),
           ],
         },
