@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { useFavoriteRemoval } from '@/hooks/use-favorite-removal';
+import { useIsCompactLayout } from '@/hooks/use-is-compact-layout';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { useSavedAddressAt } from '@/hooks/use-saved-addresses';
 import type { GeoPoint } from '@/lib/geo/geo-point';
@@ -18,6 +19,7 @@ export function SavedAddressButtons({ point, address }: SavedAddressButtonsProps
   const savedAddress = useSavedAddressAt(point);
   const { removeAddress } = useFavoriteRemoval();
   const [isLabelSheetOpen, setIsLabelSheetOpen] = useState(false);
+  const saveLabel = t(useIsCompactLayout() ? 'favorites.label.save' : 'favorites.address.save');
 
   return (
     <>
@@ -25,7 +27,7 @@ export function SavedAddressButtons({ point, address }: SavedAddressButtonsProps
         variant="secondary"
         className="shrink grow"
         icon={savedAddress ? 'edit' : 'bookmark-border'}
-        label={savedAddress ? t('favorites.edit') : t('favorites.address.save')}
+        label={savedAddress ? t('favorites.edit') : saveLabel}
         onPress={() => setIsLabelSheetOpen(true)}
       />
       {savedAddress && (

@@ -83,9 +83,7 @@ function NearbyDockRow({
       className="min-h-14 flex-row items-center gap-3 px-3.5 py-2"
     >
       <View className="flex-1">
-        <Text variant="row" numberOfLines={3}>
-          {name}
-        </Text>
+        <Text variant="row">{name}</Text>
         <Text variant="secondary" color="textMuted">
           {distanceText}
         </Text>

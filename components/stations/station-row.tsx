@@ -75,7 +75,7 @@ export const StationRow = memo(function StationRow({
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
         <TextColumn className="gap-0.5">
           <View className="flex-row items-center gap-1">
-            <Text variant="row" numberOfLines={3} className="shrink">
+            <Text variant="row" className="shrink">
               {renderName(label ?? station.name)}
             </Text>
             {isFavorite && hasStar && <Icon name="star" size={15} color="favorite" />}

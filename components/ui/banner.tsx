@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { FLOATING_SHADOW, type ColorName } from '@/constants/theme';
+import { useIsCompactLayout } from '@/hooks/use-is-compact-layout';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { Button } from './button';
 import type { IconName } from './icon';
@@ -31,6 +32,8 @@ export function Banner({
   isFloating = true,
 }: BannerProps): ReactNode {
   const { t } = useLocalizer();
+  // Without the icon, the action still fits beside the text on a narrow screen.
+  const hasIcon = !useIsCompactLayout() || !action;
 
   return (
     <View
@@ -38,7 +41,7 @@ export function Banner({
       className="flex-row items-center gap-2.5 rounded-control border border-separator bg-surface py-1.5 pl-3 pr-1.5"
       style={isFloating && FLOATING_SHADOW}
     >
-      <IconTile name={icon} color={color} />
+      {hasIcon && <IconTile name={icon} color={color} />}
       <View className="min-h-12 flex-1 flex-row flex-wrap content-center items-center gap-x-2 gap-y-1">
         <TextColumn className="py-0.5">
           <Text className="font-semibold">{title}</Text>

@@ -17,7 +17,7 @@ interface EmptyStateProps {
 /** Fills a screen that has no content to show. Render it in a scroll view with a growing container. */
 export function EmptyState({ icon, color, title, message, action }: EmptyStateProps): ReactNode {
   return (
-    <View className="grow items-center justify-center px-4 pb-16 pt-8">
+    <View className="grow items-center justify-center px-4 pb-12 pt-2">
       <TintedView color={color} className="h-24 w-24 items-center justify-center rounded-full">
         <Icon name={icon} size={48} color={color} />
       </TintedView>
