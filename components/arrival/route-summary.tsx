@@ -52,10 +52,10 @@ export function RouteSummary({ watch, station }: RouteSummaryProps): ReactNode {
         className="flex-row items-center gap-3"
       >
         <View className="flex-1 gap-0.5 pl-0.5">
-          <Text variant="label" color={isCompact ? countColor : 'dock'} numberOfLines={2}>
+          <Text variant="label" color={isCompact ? countColor : 'dock'} numberOfLines={3}>
             {isCompact ? docksText : heading}
           </Text>
-          <Text variant={isCompact ? 'row' : 'heading'} numberOfLines={2}>
+          <Text variant={isCompact ? 'row' : 'heading'} numberOfLines={3}>
             {name}
           </Text>
           <View className="flex-row items-center gap-1">

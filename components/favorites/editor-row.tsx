@@ -65,11 +65,9 @@ export const EditorRow = memo(function EditorRow({
         className="min-h-[60px] flex-1 flex-row items-center gap-2 py-2 pr-2"
       >
         <View className="flex-1">
-          <Text variant="row" numberOfLines={2}>
-            {title}
-          </Text>
+          <Text variant="row">{title}</Text>
           {subtitle !== null && (
-            <Text variant="secondary" color="textMuted" numberOfLines={2}>
+            <Text variant="secondary" color="textMuted">
               {subtitle}
             </Text>
           )}

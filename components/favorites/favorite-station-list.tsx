@@ -83,10 +83,10 @@ function LastKnownRow({
       className="min-h-16 flex-row flex-wrap content-center items-center gap-x-2 gap-y-1.5 py-2.5 pl-4 pr-3"
     >
       <TextColumn className="gap-0.5">
-        <Text variant="row" color={hasFeed ? 'textMuted' : 'text'} numberOfLines={2}>
+        <Text variant="row" color={hasFeed ? 'textMuted' : 'text'}>
           {label ?? name}
         </Text>
-        <Text variant="secondary" color="textMuted" numberOfLines={2}>
+        <Text variant="secondary" color="textMuted">
           {label === null ? distanceText : `${distanceText} · ${name}`}
         </Text>
       </TextColumn>

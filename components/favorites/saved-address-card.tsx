@@ -49,12 +49,12 @@ export const SavedAddressCard = memo(function SavedAddressCard({
           <IconTile name="bookmark" color="brand" />
           <View className="flex-1">
             <View className="flex-row flex-wrap items-center gap-x-2">
-              <Text variant="row" numberOfLines={2} className="shrink">
+              <Text variant="row" className="shrink">
                 {address.label}
               </Text>
               {isMonitored && <Tag label={t('favorites.address.monitored')} color="brand" />}
             </View>
-            <Text variant="secondary" color="textMuted" numberOfLines={2}>
+            <Text variant="secondary" color="textMuted">
               {describeAddress(address)}
             </Text>
           </View>

@@ -63,11 +63,11 @@ const SavedAddressPin = memo(function SavedAddressPin({
         <View className="h-7 max-w-full flex-row items-center gap-1 rounded-full border border-markerRing bg-text pl-2 pr-2.5">
           <Icon name="bookmark" size={14} color="background" />
           <Text
-            variant="caption"
             color="background"
             allowFontScaling={false}
             numberOfLines={1}
             className="shrink font-semibold"
+            style={{ fontSize: 12, lineHeight: 16 }}
           >
             {label}
           </Text>

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { StorageBanner } from '@/components/app/storage-banner';
 import { WatchBanner } from '@/components/arrival/watch-banner';
@@ -15,7 +15,10 @@ import { useAppStores } from '@/hooks/use-app-stores';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { ModeToggle } from './mode-toggle';
 
+const MAX_FULL_PLACEHOLDER_SCALE = 1.3;
+
 export function MapTopBar(): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const { t } = useLocalizer();
   const hasSelection = useStore(useAppStores().map, (state) => state.selection !== null);
 
@@ -36,7 +39,7 @@ export function MapTopBar(): ReactNode {
               className="shrink"
               style={{ fontWeight: '400' }}
             >
-              {t('map.search')}
+              {t(fontScale > MAX_FULL_PLACEHOLDER_SCALE ? 'search.shortPlaceholder' : 'map.search')}
             </Text>
           </Touchable>
         </FloatingCard>

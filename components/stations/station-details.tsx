@@ -70,10 +70,12 @@ function StationSubtitle({
         {station.publicCode !== null && (
           <Text color="textMuted">{t('stations.sheet.code', { code: station.publicCode })} ·</Text>
         )}
-        {distance.isFromPrecisePosition && <DirectionArrow lat={station.lat} lon={station.lon} />}
-        <Text color="textMuted" aria-label={distance.spokenText} className="mr-1 shrink">
-          {distance.text}
-        </Text>
+        <View className="mr-1 shrink flex-row items-center gap-1">
+          {distance.isFromPrecisePosition && <DirectionArrow lat={station.lat} lon={station.lon} />}
+          <Text color="textMuted" aria-label={distance.spokenText} className="shrink">
+            {distance.text}
+          </Text>
+        </View>
         <ClosureTag station={station} />
       </View>
     </>

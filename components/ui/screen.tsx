@@ -51,7 +51,7 @@ export function StackHeader({ title, subtitle }: { title: string; subtitle?: str
         onPress={router.back}
       />
       <View className="flex-1">
-        <Text role="heading" variant="heading" numberOfLines={3}>
+        <Text role="heading" variant="heading">
           {title}
         </Text>
         {!!subtitle && (

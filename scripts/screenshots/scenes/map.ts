@@ -78,13 +78,12 @@ export const scenes: Scene[] = [
       await app.tap(app.t('map.list'));
     },
   },
+  { name: 'loading-map', options: { feedFault: 'slow' } },
   {
-    name: 'loading',
+    name: 'loading-list',
     options: { feedFault: 'slow' },
-    async run(app, capture) {
-      await capture('loading-map');
-      await app.tap(app.t('map.list'));
-    },
+    // app.tap would wait for the skeleton to settle, until the request has timed out.
+    run: (app) => app.getControl(app.t('map.list')).tap(),
   },
   {
     name: 'list',
