@@ -7,17 +7,17 @@ import { Touchable } from '@/components/ui/touchable';
 import { COUNT_APPEARANCE } from '@/constants/count-appearance';
 import { useAppStores } from '@/hooks/use-app-stores';
 import { useLocalizer } from '@/hooks/use-localizer';
-import { useMapMode } from '@/hooks/use-map-mode';
+import { useMapMode, useMapModeChoice } from '@/hooks/use-map-mode';
 import { usePalette } from '@/hooks/use-palette';
 import { useStationState } from '@/hooks/use-stations';
-import { updateSettings } from '@/lib/settings/settings';
 import { listMapModes } from '@/lib/stations/map-modes';
 
 export function ModeToggle(): ReactNode {
-  const { services, settings } = useAppStores();
+  const { services } = useAppStores();
   const { t } = useLocalizer();
   const palette = usePalette();
   const selectedMode = useMapMode();
+  const [, setMode] = useMapModeChoice();
   const modes = useStationState(listMapModes);
 
   return (
@@ -35,7 +35,7 @@ export function ModeToggle(): ReactNode {
             className="min-h-12 grow px-0.5 py-1"
             onPress={() => {
               services.haptics.playSelection();
-              updateSettings(settings, { mapMode: mode });
+              setMode(mode);
             }}
           >
             <View

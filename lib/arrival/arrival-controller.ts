@@ -6,7 +6,7 @@ import { getDistanceM } from '@/lib/geo/geo-point';
 import type { MapStore } from '@/lib/map/map-store';
 import { createRestartableTimer } from '@/lib/restartable-timer';
 import type { Services } from '@/lib/services';
-import { updateSettings, type SettingsStore } from '@/lib/settings/settings';
+import type { SettingsStore } from '@/lib/settings/settings';
 import type { Station } from '@/lib/stations/station';
 import { MINUTE_MS } from '@/lib/time';
 import type { ToastStore } from '@/lib/toast/toast-store';
@@ -117,7 +117,7 @@ export function createArrivalController(dependencies: Dependencies): ArrivalCont
     const rider = await readLatestPosition(dependencies);
     const { watch } = store.getState();
     if (!watch) return;
-    updateSettings(settings, { mapMode: 'docks' });
+    map.setRouteMode('docks');
     map.clearSelection();
     map.requestFocus({ points: listFramedPoints(watch, getRouteStation(watch), rider) });
   }

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { GeoPoint } from '@/lib/geo/geo-point';
 import type { Address } from '@/lib/geocoding/address-lookup';
 import type { NetworkStore } from '@/lib/networks/network-store';
+import type { MapMode } from '@/lib/stations/station';
 
 export type MapSelection =
   | { kind: 'station'; stationId: string }
@@ -28,6 +29,8 @@ export interface MapState {
   /** The area on screen when the camera last came to rest; null before the map is laid out. */
   viewport: Viewport | null;
   focusRequest: FocusRequest | null;
+  /** Replaces the stored mode while Map shows a monitored route. */
+  routeMode: MapMode;
 }
 
 export interface MapStore extends StoreApi<MapState> {
@@ -38,6 +41,7 @@ export interface MapStore extends StoreApi<MapState> {
   clearSelection(): void;
   requestFocus(request: FocusRequest): void;
   setViewport(viewport: Viewport): void;
+  setRouteMode(mode: MapMode): void;
 }
 
 export function createMapStore({ network }: { network: NetworkStore }): MapStore {
@@ -45,6 +49,7 @@ export function createMapStore({ network }: { network: NetworkStore }): MapStore
     selection: null,
     viewport: null,
     focusRequest: null,
+    routeMode: 'docks',
   }));
   const clearSelection = (): void => store.setState({ selection: null });
 
@@ -67,5 +72,6 @@ export function createMapStore({ network }: { network: NetworkStore }): MapStore
       }),
     requestFocus: (focusRequest) => store.setState({ focusRequest }),
     setViewport: (viewport) => store.setState({ viewport }),
+    setRouteMode: (routeMode) => store.setState({ routeMode }),
   };
 }

@@ -89,7 +89,7 @@ it('acceptance 8: the geofence task alone alerts once', async () => {
 
 it('acceptance 9: the location task fails the watch after 10 minutes of full docks', async () => {
   const { phone, registeredTasks, deliverPosition } = await startHeadlessRide();
-  phone.feed.setFault('zeroDocks');
+  phone.feed.setFault('zero-docks');
   for (let elapsedMs = 0; elapsedMs < 10 * MINUTE_MS; elapsedMs += UPDATE_INTERVAL_MS) {
     await deliverPosition();
     await phone.clock.advance(UPDATE_INTERVAL_MS);

@@ -33,7 +33,7 @@ it('acceptance 8: entering the radius notifies with the station, and the tap sho
 
 it('acceptance 9: with every station full, the watch fails after 10 minutes', async () => {
   const { phone, stores, setPhoneState, rideTo, advanceClock } = await renderRide();
-  phone.feed.setFault('zeroDocks');
+  phone.feed.setFault('zero-docks');
   await setPhoneState({ isAppActive: false });
   await rideTo(390);
   await advanceClock(10 * MINUTE_MS - SECOND_MS);

@@ -6,7 +6,7 @@ import type { Station } from '@/lib/stations/station';
  * `failing` answers 503. `slow` holds each request until it is aborted or the fault is cleared.
  * `frozen` stops `last_updated` at the time the fault was set.
  */
-type FeedFault = 'failing' | 'slow' | 'malformed' | 'zeroDocks' | 'frozen';
+type FeedFault = 'failing' | 'slow' | 'malformed' | 'zero-docks' | 'frozen';
 
 /** Serves `stations` as GBFS 3.0 for the discovery URL of any network. */
 export function createInMemoryFeed(options: { stations: Station[]; getNow: () => number }) {
@@ -23,7 +23,7 @@ export function createInMemoryFeed(options: { stations: Station[]; getNow: () =>
     const file = DATA_FILES.find((name) => url.endsWith(`/${name}.json`));
     if (!file) return { status: 200, body: buildDiscoveryBody(url, DATA_FILES, now) };
     const servedStations =
-      fault === 'zeroDocks' ? stations.map((station) => ({ ...station, docks: 0 })) : stations;
+      fault === 'zero-docks' ? stations.map((station) => ({ ...station, docks: 0 })) : stations;
     return { status: 200, body: buildDataBody(file, servedStations, now) };
   }
 

@@ -3,7 +3,9 @@ import { useStore } from 'zustand';
 import { Section, SelectField, SwitchField, type SectionProps } from './controls';
 
 const MOVE_DISTANCE_M = 100;
-const RIDE_OPTIONS = { stopDistanceM: 20, stepDelayMs: 200 };
+const RIDE_STEP_DELAY_MS = 200;
+/** How far into the alert radius the first leg of a ride goes. */
+const ENTRY_DEPTH_M = 50;
 const DIRECTIONS = [
   ['West', '←', 270],
   ['North', '↑', 0],
@@ -36,6 +38,18 @@ export function RiderSection({ preview }: SectionProps): ReactNode {
     if (!stores) return;
     const { center } = stores.map.getState().viewport ?? stores.network.getState().network;
     phone.state.setState({ riderPoint: center });
+  }
+
+  /** Rides into the alert radius or, once a station has been suggested, to that station. */
+  function rideNextLeg(): void {
+    const stores = app.getState().stores;
+    const stationId = stores?.arrival.getState().watch?.suggestedStationId;
+    const station = stationId ? stores?.stations.getState().stationsById.get(stationId) : undefined;
+    if (!destination) return;
+    void rider.rideTo(station ?? destination, {
+      stopDistanceM: station ? 0 : destination.radiusM - ENTRY_DEPTH_M,
+      stepDelayMs: RIDE_STEP_DELAY_MS,
+    });
   }
 
   return (
@@ -97,9 +111,7 @@ export function RiderSection({ preview }: SectionProps): ReactNode {
           className="primary"
           disabled={!isRiding && !destination}
           title="Available during a monitored route"
-          onClick={() =>
-            isRiding || !destination ? rider.stopRide() : rider.rideTo(destination, RIDE_OPTIONS)
-          }
+          onClick={isRiding ? rider.stopRide : rideNextLeg}
         >
           {isRiding ? 'Stop riding' : 'Ride to destination'}
         </button>

@@ -9,7 +9,7 @@ import {
   NEXT_STATION,
 } from '@/test/support/arrival-ride';
 import { getMapCamera, listCircles, listPolylines, panMapTo } from '@/test/support/map-queries';
-import { pressButton } from '@/test/support/render-app';
+import { pressButton, pressTab } from '@/test/support/render-app';
 import { renderRide } from '@/test/support/render-ride';
 
 describe('on the way', () => {
@@ -25,6 +25,23 @@ describe('on the way', () => {
     ).toBeOnTheScreen();
   });
 
+  it('shows dock counts', async () => {
+    await renderRide();
+    expect(screen.getByRole('tab', { name: 'Docks' })).toBeSelected();
+  });
+
+  it('can show another mode', async () => {
+    await renderRide();
+    await pressTab('E-bikes');
+    expect(screen.getByRole('tab', { name: 'E-bikes' })).toBeSelected();
+  });
+
+  it('returns to the stored mode when the route ends', async () => {
+    await renderRide();
+    await pressButton('Cancel monitored route');
+    expect(screen.getByRole('tab', { name: 'Bikes' })).toBeSelected();
+  });
+
   it('ends with Cancel', async () => {
     const { phone } = await renderRide();
     await pressButton('Cancel monitored route');
@@ -34,7 +51,7 @@ describe('on the way', () => {
 
   it('says that docks are full and that the checks continue', async () => {
     const { phone, rideTo } = await renderRide();
-    phone.feed.setFault('zeroDocks');
+    phone.feed.setFault('zero-docks');
     await rideTo(390);
     expect(screen.getByText('Docks are full right now')).toBeOnTheScreen();
     expect(screen.getByText('Checking every minute')).toBeOnTheScreen();

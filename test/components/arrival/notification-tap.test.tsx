@@ -54,7 +54,7 @@ it('shows the route of an alert whose monitoring has ended', async () => {
 
 it('opens Point Sheet on the destination after a failure', async () => {
   const { phone, rideTo, advanceClock, tapNotification } = await renderRide();
-  phone.feed.setFault('zeroDocks');
+  phone.feed.setFault('zero-docks');
   await rideTo(390);
   await advanceClock(10 * MINUTE_MS);
   await tapNotification();

@@ -50,7 +50,7 @@ describe('status requests', () => {
 
   it('repeat every minute while docks are full', async () => {
     const { phone, rideTo } = await startRide();
-    phone.feed.setFault('zeroDocks');
+    phone.feed.setFault('zero-docks');
     await rideTo(390);
     takeRequestedFiles(phone);
     await phone.clock.advance(HOUR_MS);
@@ -100,7 +100,7 @@ describe('entry', () => {
 
   it('alerts when a dock frees up during the retries', async () => {
     const { phone, rideTo } = await startRide();
-    phone.feed.setFault('zeroDocks');
+    phone.feed.setFault('zero-docks');
     await rideTo(390);
     await phone.clock.advance(4 * MINUTE_MS);
     phone.feed.setFault(null);

@@ -4,7 +4,7 @@ import { listBackgroundWork, listNoticeKinds, startRide } from '@/test/support/a
 describe('after the clock is set back', () => {
   async function enterWhileDocksAreFull() {
     const ride = await startRide();
-    ride.phone.feed.setFault('zeroDocks');
+    ride.phone.feed.setFault('zero-docks');
     await ride.rideTo(390);
     ride.phone.clock.shiftWallClock(-DAY_MS);
     return ride;

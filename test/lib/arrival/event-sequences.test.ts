@@ -83,7 +83,7 @@ function createSimulation(os: 'ios' | 'android') {
       }),
     changeFeed: (value: number) =>
       phone.feed.setFault(
-        ([null, null, 'slow', 'failing', 'zeroDocks', 'frozen'] as const)[value % 6]!,
+        ([null, null, 'slow', 'failing', 'zero-docks', 'frozen'] as const)[value % 6]!,
       ),
     emitGeofence(value: number) {
       const geofenceId = [...watchIds].at(-1 - (value % 2)) ?? 'unknown';

@@ -53,7 +53,7 @@ it('mentions a minimum above one dock when reporting a shortage', async () => {
   const { phone, stores, startWatch, rideTo } = await createRide();
   updateSettings(stores.settings, { minDocks: 5 });
   await startWatch();
-  phone.feed.setFault('zeroDocks');
+  phone.feed.setFault('zero-docks');
   await rideTo(390);
   expect(getLastNotification(phone).body).toMatch(/Your minimum is 5 free docks\.$/);
 });

@@ -26,7 +26,7 @@ async function createCrashingRide() {
 
 async function killWhileDocksAreFull() {
   const ride = await startRide();
-  ride.phone.feed.setFault('zeroDocks');
+  ride.phone.feed.setFault('zero-docks');
   await ride.rideTo(390);
   ride.phone.arrival.setLauncher(() => {});
   ride.phone.killProcess();
@@ -63,7 +63,7 @@ it('delivers the failure once, from the scheduled notification, when the app is 
 it('delivers the failure itself when Android holds the scheduled notification back', async () => {
   const ride = await startRide();
   ride.phone.arrival.notifier.setState({ scheduleDelayMs: HOUR_MS });
-  ride.phone.feed.setFault('zeroDocks');
+  ride.phone.feed.setFault('zero-docks');
   await ride.rideTo(390);
   await ride.phone.clock.advance(3 * MINUTE_MS);
   ride.phone.killProcess();
