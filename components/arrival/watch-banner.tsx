@@ -12,7 +12,7 @@ import { getDistanceM } from '@/lib/geo/geo-point';
 /** Shows the progress of a watch until the route to a station replaces it. */
 export function WatchBanner(): ReactNode {
   const { arrival, position } = useAppStores();
-  const { t, formatDistance } = useLocalizer();
+  const { t, formatDistance, formatRadius } = useLocalizer();
   const watch = useActiveWatch();
   const rider = useStore(position, (state) => (state.isStale ? null : state.stablePoint));
   const isCompact = useIsCompactLayout();
@@ -20,7 +20,7 @@ export function WatchBanner(): ReactNode {
 
   function describeProgress({ enteredAt, radiusM, lat, lon }: ArrivalWatch): string {
     if (enteredAt !== null) return t('arrival.banner.searching');
-    const radius = formatDistance(radiusM);
+    const radius = formatRadius(radiusM);
     if (!rider) return t('arrival.banner.radius', { radius });
     const distance = formatDistance(getDistanceM(rider, { lat, lon }));
     return isCompact

@@ -20,7 +20,7 @@ const ALERT_RADIUS_STEP_M = 50;
 
 export function SettingsScreen(): ReactNode {
   const { appVersion } = useAppStores().services.deviceInfo;
-  const { t, formatDistance } = useLocalizer();
+  const { t, formatRadius } = useLocalizer();
   const city = useCityName();
   const [alertRadiusM, setAlertRadiusM] = useSetting('alertRadiusM');
   const [minDocks, setMinDocks] = useSetting('minDocks');
@@ -37,7 +37,7 @@ export function SettingsScreen(): ReactNode {
               value={alertRadiusM}
               range={ALERT_RADIUS_RANGE_M}
               step={ALERT_RADIUS_STEP_M}
-              formatValue={formatDistance}
+              formatValue={formatRadius}
               onChange={setAlertRadiusM}
             />
             <SliderRow

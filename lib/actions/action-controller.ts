@@ -62,10 +62,10 @@ export function createActionController(dependencies: Dependencies): ActionContro
       case 'getNearestStations':
         return navigator?.showNearestStations();
       case 'watchStarted': {
-        const { t, formatDistance } = locale.getState();
+        const { t, formatRadius } = locale.getState();
         const { label, radiusM, state } = outcome.watch;
         const key = state === 'triggered' ? 'actions.watch.arrived' : 'actions.watch.started';
-        toasts.showToast({ message: t(key, { label, radius: formatDistance(radiusM) }) });
+        toasts.showToast({ message: t(key, { label, radius: formatRadius(radiusM) }) });
         map.clearSelection();
         return navigator?.showMap();
       }

@@ -23,6 +23,8 @@ export interface LocaleOptions {
 export interface Localizer extends LocaleOptions {
   t: TFunction;
   formatDistance(distanceM: number): string;
+  /** Like `formatDistance`, with enough decimals to tell the alert radii apart: "0.25 mi". */
+  formatRadius(radiusM: number): string;
   /** "just now", "12 min ago" or "3 hours ago". */
   formatAge(ageMinutes: number): string;
   /** "9:40" or "9:40 AM". `timestamp` is in epoch milliseconds. */
@@ -38,11 +40,13 @@ export function createLocalizer(options: LocaleOptions): Localizer {
   const t = createTranslator(language);
   const locale = DATE_LOCALES[language];
   const numberFormat = new Intl.NumberFormat(language, { maximumFractionDigits: 1 });
+  const radiusFormat = new Intl.NumberFormat(language, { maximumFractionDigits: 2 });
 
   return {
     ...options,
     t,
     formatDistance: (distanceM) => formatDistance(distanceM, usesImperialUnits, numberFormat),
+    formatRadius: (radiusM) => formatDistance(radiusM, usesImperialUnits, radiusFormat),
     formatAge(ageMinutes) {
       if (ageMinutes < 1) return t('common.time.justNow');
       if (ageMinutes < 60) return t('common.time.minutesAgo', { minutes: ageMinutes });

@@ -24,6 +24,13 @@ test.each([
   ).toBe(expected);
 });
 
+test('every step of the alert radius reads differently in imperial units', () => {
+  const { formatRadius } = buildLocalizer({ usesImperialUnits: true });
+  const radiiM = Array.from({ length: 17 }, (_, index) => 200 + 50 * index);
+
+  expect(new Set(radiiM.map(formatRadius)).size).toBe(radiiM.length);
+});
+
 test('uses the decimal separator of the language', () => {
   expect(normalizeSpaces(buildLocalizer({ language: 'fr' }).formatDistance(2440))).toBe('2,4 km');
 });
