@@ -28,6 +28,7 @@ export function SavedAddressButtons({ point, address }: SavedAddressButtonsProps
         className="shrink grow"
         icon={savedAddress ? 'edit' : 'bookmark-border'}
         label={savedAddress ? t('favorites.edit') : saveLabel}
+        spokenLabel={savedAddress ? undefined : t('favorites.address.save')}
         onPress={() => setIsLabelSheetOpen(true)}
       />
       {savedAddress && (
