@@ -33,7 +33,8 @@ const createPhoneProject = (os) => ({
 });
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, a worker's first screen test also transforms every module of the routes.
+  testTimeout: 240_000,
   workerIdleMemoryLimit: '1500MB',
   projects: [
     {
