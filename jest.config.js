@@ -35,6 +35,8 @@ const createPhoneProject = (os) => ({
 module.exports = {
   // With a cold cache, a worker's first screen test also transforms every module of the routes.
   testTimeout: 240_000,
+  // The default leaves one core idle, which halves the speed on two cores.
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
   projects: [
     {

@@ -62,6 +62,10 @@ function waitForStableFrames(page: Page): Promise<void> {
       let stableCount = 0;
       const observer = new MutationObserver(() => (stableCount = 0));
       observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+      // A fling keeps scrolling without changing the DOM.
+      const scrollListener = new AbortController();
+      const { signal } = scrollListener;
+      document.addEventListener('scroll', () => (stableCount = 0), { capture: true, signal });
       while (stableCount < frameCount && performance.now() < deadline) {
         await new Promise(requestAnimationFrame);
         const isAnimating = document
@@ -73,6 +77,7 @@ function waitForStableFrames(page: Page): Promise<void> {
         stableCount = isAnimating ? 0 : stableCount + 1;
       }
       observer.disconnect();
+      scrollListener.abort();
     },
     { frameCount: IDLE_FRAME_COUNT, timeoutMs: IDLE_TIMEOUT_MS },
   );
