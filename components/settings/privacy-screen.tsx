@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/card';
+import { Notice } from '@/components/ui/notice';
 import { Screen, ScreenScrollView, StackHeader } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
@@ -55,6 +56,11 @@ export function PrivacyScreen(): ReactNode {
             </Card>
           </Section>
         ))}
+        {os === 'android' && (
+          <Section title={t('settings.widget.title')}>
+            <Notice icon="widgets" message={t('settings.privacy.widgetImage')} />
+          </Section>
+        )}
         <Section title={t('settings.privacy.backup.section')}>
           <Card>
             <ParagraphRow

@@ -118,3 +118,12 @@ test('Privacy names the map provider of the phone', async () => {
 
   expect(screen.getByText(new RegExp(`map service, from ${provider}`))).toBeOnTheScreen();
 });
+
+test('Privacy warns on Android alone that other apps can read the widget', async () => {
+  const { phone } = await renderSettings();
+
+  await pressButton('Privacy');
+
+  const isWarningShown = screen.queryByText(/other apps on this phone can read/) !== null;
+  expect(isWarningShown).toBe(phone.state.getState().os === 'android');
+});
